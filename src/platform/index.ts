@@ -1,0 +1,3 @@
+// The native implementations in ./native are imported by entry points only.
+export type * from './adapters';
+export { AdaptersProvider, useAdapters } from './AdaptersProvider';
