@@ -2,6 +2,8 @@ import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { GeoPoint } from '@/core/geo';
 
+import type { MapSurfaceComponent } from './map';
+
 export interface TokenStorage {
   read(): Promise<string | null>;
   write(value: string): Promise<void>;
@@ -118,6 +120,7 @@ export interface BillingService {
 
 /** Everything that depends on the device. Each entry point passes its own set to `<App>`. */
 export interface Adapters {
+  MapSurface: MapSurfaceComponent;
   tokenStorage: TokenStorage;
   authBrowser: AuthBrowser;
   location: LocationAdapter;
