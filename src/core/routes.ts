@@ -22,7 +22,12 @@ export type StackRoutes = {
   SignIn: undefined;
   Explore: { center?: GeoPoint; name?: string } | undefined;
   Compose:
-    | { draftId?: string; kind?: 'balloon' | 'alert' | 'event'; circleId?: string; asBusiness?: boolean }
+    | {
+        draftId?: string;
+        kind?: 'balloon' | 'alert' | 'event';
+        circleId?: string;
+        asBusiness?: boolean;
+      }
     | undefined;
   EditPost: { postId: string };
   /** `originFrame` is the marker or thumbnail that the cover photo grows from. */

@@ -1,0 +1,5 @@
+export * from './apiClient';
+export * from './connectivity';
+export * from './queryClient';
+export { queryPersistOptions } from './queryPersistence';
+export { hasErrorCode, RequestError } from './RequestError';

@@ -1,0 +1,3 @@
+export * from './describeError';
+export * from './format';
+export { i18n } from './instance';
