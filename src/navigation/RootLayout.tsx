@@ -1,0 +1,25 @@
+import { PortalProvider } from '@gorhom/portal';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+
+import { ConfirmationHost } from '@/components/ui';
+import { useSessionStore } from '@/core/session';
+
+function useSignInOnExpiry(): void {
+  const navigation = useNavigation();
+  const hasExpired = useSessionStore((session) => session.status === 'expired');
+  useEffect(() => {
+    if (hasExpired) navigation.navigate('SignIn');
+  }, [hasExpired, navigation]);
+}
+
+/** Wraps every screen, inside the navigation context: overlays and app-wide behaviour. */
+export function RootLayout({ children }: { children: ReactNode }) {
+  useSignInOnExpiry();
+  return (
+    <PortalProvider>
+      {children}
+      <ConfirmationHost />
+    </PortalProvider>
+  );
+}
