@@ -1,0 +1,11 @@
+from django.contrib.staticfiles.urls import staticfiles_urlpatterns
+
+from config.urls import handler400, handler404, handler500
+from config.urls import urlpatterns as production_urlpatterns
+
+__all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
+
+urlpatterns = [
+    *production_urlpatterns,
+    *staticfiles_urlpatterns(),
+]

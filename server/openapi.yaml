@@ -1,0 +1,239 @@
+openapi: 3.1.0
+info:
+  title: Hereabouts API
+  version: '1'
+paths:
+  /config:
+    get:
+      operationId: getConfig
+      description: Feature flags, limits and the operator's links.
+      tags:
+      - config
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientConfig'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /health:
+    get:
+      operationId: getHealth
+      description: Readiness probe. Answers 503 while PostgreSQL is unreachable.
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /me:
+    get:
+      operationId: getMe
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateMe
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateMeRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+components:
+  schemas:
+    ClientConfig:
+      title: ClientConfig
+      type: object
+      properties:
+        directMessagesEnabled:
+          type: boolean
+        ideasEnabled:
+          type: boolean
+        termsUrl:
+          type: string
+        privacyUrl:
+          type: string
+        contactEmail:
+          type: string
+        limits:
+          $ref: '#/components/schemas/Limits'
+      required:
+      - directMessagesEnabled
+      - ideasEnabled
+      - termsUrl
+      - privacyUrl
+      - contactEmail
+      - limits
+    ErrorResponse:
+      title: ErrorResponse
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+        retryAfterSeconds:
+          type: integer
+      required:
+      - code
+      - message
+    Health:
+      title: Health
+      type: object
+      properties:
+        status:
+          enum:
+          - ok
+      required:
+      - status
+    Limits:
+      title: Limits
+      type: object
+      properties:
+        postsPerHour:
+          type: integer
+        messagesPerMinute:
+          type: integer
+        ideasPerHour:
+          type: integer
+        maxCircleMembers:
+          type: integer
+        maxPhotoBytes:
+          type: integer
+      required:
+      - postsPerHour
+      - messagesPerMinute
+      - ideasPerHour
+      - maxCircleMembers
+      - maxPhotoBytes
+    LocationMode:
+      title: LocationMode
+      enum:
+      - approx
+      - exact
+    Me:
+      title: Me
+      description: The caller's own account.
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        email:
+          type: string
+        avatarUrl:
+          anyOf:
+          - type: string
+          - type: 'null'
+        role:
+          $ref: '#/components/schemas/Role'
+        radiusKm:
+          type: number
+        defaultAnonymous:
+          type: boolean
+        defaultLocMode:
+          $ref: '#/components/schemas/LocationMode'
+        isSuspended:
+          type: boolean
+        createdAt:
+          type: string
+      required:
+      - id
+      - displayName
+      - email
+      - avatarUrl
+      - role
+      - radiusKm
+      - defaultAnonymous
+      - defaultLocMode
+      - isSuspended
+      - createdAt
+    Role:
+      title: Role
+      enum:
+      - member
+      - moderator
+    UpdateMeRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and reads them from camelCase keys.
+
+        `validated_data` and the `validate_<field>` methods keep the snake_case names.
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 50
+        radiusKm:
+          type: number
+          format: double
+          maximum: 10.0
+          minimum: 0.5
+        defaultAnonymous:
+          type: boolean
+        defaultLocMode:
+          enum:
+          - exact
+          - approx
+          type: string
+  securitySchemes:
+    accessToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+servers:
+- url: /api/v1
