@@ -209,10 +209,6 @@ components:
       - moderator
     UpdateMeRequest:
       type: object
-      description: |-
-        Declares fields in snake_case and reads them from camelCase keys.
-
-        `validated_data` and the `validate_<field>` methods keep the snake_case names.
       properties:
         displayName:
           type: string

@@ -1,0 +1,17 @@
+import { queryOptions } from '@tanstack/react-query';
+
+import { apiClient } from '@/core/network';
+
+import type { ApiSchemas } from './types';
+
+export type Me = ApiSchemas['Me'];
+export type MeChanges = ApiSchemas['UpdateMeRequest'];
+
+export const meQuery = queryOptions({
+  queryKey: ['me'],
+  queryFn: async ({ signal }) => (await apiClient.get<Me>('/me', { signal })).data,
+});
+
+export async function updateMe(changes: MeChanges): Promise<Me> {
+  return (await apiClient.patch<Me>('/me', changes)).data;
+}
