@@ -2,7 +2,7 @@ from typing import Any
 
 import psycopg
 from django.conf import settings
-from django.core.management.base import BaseCommand, CommandError
+from django.core.management.base import BaseCommand, CommandError, CommandParser
 from psycopg import sql
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -12,10 +12,16 @@ class Command(BaseCommand):
     help = "Creates the database that DATABASE_URL names, unless it exists."
     requires_system_checks = ()
 
+    def add_arguments(self, parser: CommandParser) -> None:
+        parser.add_argument("--recreate", action="store_true", help="Drop the database first.")
+
     def handle(self, *args: Any, **options: Any) -> None:
         database_name = str(settings.DATABASES["default"]["NAME"])
         with connect_to_maintenance_database() as connection:
             require_postgis(connection)
+            if options["recreate"]:
+                statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
+                connection.execute(statement.format(sql.Identifier(database_name)))
             query = "SELECT 1 FROM pg_database WHERE datname = %s"
             if connection.execute(query, [database_name]).fetchone():
                 return

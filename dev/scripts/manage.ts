@@ -1,0 +1,3 @@
+import { runManage } from './environment';
+
+runManage(process.argv.slice(2));
