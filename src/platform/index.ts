@@ -4,3 +4,4 @@ export { AdaptersProvider, useAdapters } from './AdaptersProvider';
 export type * from './map';
 export * from './mapGeometry';
 export { useMarkerRedraw } from './markerRedraw';
+export { MapPreview } from './MapPreview';

@@ -1,3 +1,4 @@
 export * from './metrics';
 export * from './themes';
 export * from './useAppTheme';
+export * from './mapColors';
