@@ -27,6 +27,7 @@ export * from './TabHeader';
 export * from './TextField';
 export * from './Touchable';
 export * from './UserAvatar';
+export * from './ValueSlider';
 export * from './confirmation';
 export * from './usePullToRefresh';
 export * from './useErrorToast';

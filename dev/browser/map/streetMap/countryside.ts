@@ -19,8 +19,8 @@ import { StreetNetwork } from './StreetNetwork';
 export const CELL_SIZE_METERS = 2400;
 
 const TOWN_RADIUS_METERS = 5800;
-const LAKE_PROBABILITY = 0.2;
-const VILLAGE_CLEARANCES_METERS = [130, 85, 70];
+const LAKE_PROBABILITY = 0.1;
+const VILLAGE_CLEARANCES_METERS = [140, 90];
 const NAME_PREFIXES = [
   'Ash',
   'Brad',
@@ -112,7 +112,7 @@ export function generateCountrysideCell(column: number, row: number): Feature[] 
     features.push(...streets.map((path) => buildLine('minor', path)));
   }
 
-  for (const diagonal of [0.25, 0.75, 1.25]) {
+  for (const diagonal of [0.25, 0.75]) {
     const areaCenter = movePoint(center, diagonal * Math.PI, drawBetween(random, 1100, 1400));
     const isLake = random() < LAKE_PROBABILITY;
     const ring = drawIrregularRing(

@@ -129,14 +129,14 @@ export function buildStreetMapStyle(scheme: keyof typeof mapColors): StyleSpecif
       // A dashed band on both sides of each street stands for its rows of houses.
       buildLineLayer(
         'buildings',
-        ['collector', 'minor'],
+        ['secondary', 'collector', 'minor'],
         {
           'line-color': colors.building,
           'line-width': scaleWidth(13, 0.9),
           'line-gap-width': scaleWidth(17, 1.4),
           'line-dasharray': [2.2, 0.25, 1.2, 0.25, 3.1, 0.7],
         },
-        12.5,
+        14,
       ),
       buildAreaLayer('park', colors.park),
       buildLineLayer('river-bank', ['river'], {
@@ -154,7 +154,7 @@ export function buildStreetMapStyle(scheme: keyof typeof mapColors): StyleSpecif
         'minor',
         ['minor'],
         { 'line-color': colors.minorRoad, 'line-width': scaleWidth(7, 0.9) },
-        10,
+        10.8,
       ),
       buildLineLayer('collector', ['collector'], {
         'line-color': colors.minorRoad,

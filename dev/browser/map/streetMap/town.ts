@@ -22,13 +22,13 @@ import { StreetNetwork } from './StreetNetwork';
 
 const CENTER: Vector = [0, 0];
 const TOWN_SEED = 7;
-const INNER_TOWN_RADIUS_METERS = 2500;
-const SUBURB_RADIUS_METERS = 950;
+const INNER_TOWN_RADIUS_METERS = 2800;
+const SUBURB_RADIUS_METERS = 1150;
 const OUTSKIRTS_RADIUS_METERS = 4900;
 const RIVER_BANK_METERS = 55;
 const EXTENSION_STEP_METERS = 900;
 const EXTENSION_STEP_COUNT = 30;
-const POCKET_PARK_COUNT = 150;
+const POCKET_PARK_COUNT = 220;
 
 /** Wide rounds lay out the quarters, and narrow ones divide them into blocks. */
 const GROWTH_ROUNDS = [
@@ -155,6 +155,7 @@ export function generateTown(): Feature[] {
       random() * 2 * Math.PI,
       Math.sqrt(random()) * OUTSKIRTS_RADIUS_METERS,
     );
+    if (openAreas.some((ring) => isInsideRing(center, ring))) continue;
     const ring = isBuildable(center)
       ? network.traceBlock(center)
       : smoothPath(drawIrregularRing(random, center, drawBetween(random, 80, 260), 7), 2);
