@@ -1,0 +1,60 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText, Screen, TabHeader } from '@/components/ui';
+import type { GeoPoint } from '@/core/geo';
+import { spacing, useAppTheme } from '@/core/theme';
+
+import { useForegroundPosition } from '../hooks/usePositionReader';
+import { useViewerArea } from '../hooks/useViewerArea';
+import { AreaOptions } from './AreaOptions';
+import { LocationIntroduction } from './LocationIntroduction';
+import { PlaceSearch } from './PlaceSearch';
+
+interface LocationGateProps {
+  children: ReactNode | ((center: GeoPoint) => ReactNode);
+}
+
+/** Renders `children` once the viewer has an area, and until then a screen that obtains one. */
+export function LocationGate({ children }: LocationGateProps) {
+  const { center, status } = useViewerArea();
+  const [hasSkippedIntroduction, setHasSkippedIntroduction] = useState(false);
+  useForegroundPosition();
+
+  if (center) return typeof children === 'function' ? children(center) : children;
+  if (status === 'locating') return <LocatingView />;
+  if (status === 'unasked' && !hasSkippedIntroduction) {
+    return <LocationIntroduction onSkip={() => setHasSkippedIntroduction(true)} />;
+  }
+  return <AreaChooser />;
+}
+
+function LocatingView() {
+  const { t } = useTranslation('location');
+  const { colors } = useAppTheme();
+  return (
+    <Screen>
+      <View accessible role="progressbar" aria-label={t('options.locating')} style={styles.progress}>
+        <ActivityIndicator size="large" color={colors.accent} aria-hidden />
+        <AppText color="textMuted">{t('options.locating')}</AppText>
+      </View>
+    </Screen>
+  );
+}
+
+function AreaChooser() {
+  const { t } = useTranslation('location');
+  return (
+    <Screen>
+      <TabHeader title={t('chooser.title')} subtitle={t('chooser.subtitle')} />
+      <PlaceSearch>
+        <AreaOptions />
+      </PlaceSearch>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
+});
