@@ -22,6 +22,46 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /geocode:
+    get:
+      operationId: searchPlaces
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+        required: true
+      tags:
+      - geocode
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlacePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /health:
     get:
       operationId: getHealth
@@ -202,6 +242,67 @@ components:
       - defaultLocMode
       - isSuspended
       - createdAt
+    Place:
+      title: Place
+      description: A place whose `source` is `osm` has to be shown with the OpenStreetMap
+        attribution.
+      type: object
+      properties:
+        name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/PlaceKind'
+        locality:
+          anyOf:
+          - type: string
+          - type: 'null'
+        lat:
+          type: number
+        lng:
+          type: number
+        source:
+          $ref: '#/components/schemas/PlaceSource'
+      required:
+      - name
+      - kind
+      - locality
+      - lat
+      - lng
+      - source
+    PlaceKind:
+      title: PlaceKind
+      description: 'In order of precedence: of several merged objects, the first kind
+        represents the rest.'
+      enum:
+      - address
+      - landmark
+      - locality
+      - park
+      - stop
+      - street
+      - water
+    PlacePage:
+      title: PlacePage
+      description: The best matches. There is no further page, so `nextCursor` is
+        null.
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Place'
+        nextCursor:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - nextCursor
+    PlaceSource:
+      title: PlaceSource
+      enum:
+      - osm
+      - sample
     Role:
       title: Role
       enum:

@@ -61,7 +61,9 @@ def match_word_prefixes(term: SearchTerm, origin: Point | None) -> list[PlaceMat
     """Matches names in which each word of `term` starts a word, in any order."""
     # Normalized words hold letters and digits only, so they need no escaping.
     conditions = [Q(name_words__regex=rf"\m{word}") for word in term.words]
-    places = _filter_places(term, origin).filter(*conditions).order_by("distance_meters", "name_key")
+    places = (
+        _filter_places(term, origin).filter(*conditions).order_by("distance_meters", "name_key")
+    )
     return [
         PlaceMatch(place, term, MatchLevel.WORD_PREFIXES, place.distance_meters)
         for place in places[:MAX_RESULT_COUNT]

@@ -15,7 +15,9 @@ _KIND_RULES: tuple[tuple[str, frozenset[str] | None, PlaceKind], ...] = (
     ("place", frozenset({"square"}), PlaceKind.STREET),
     (
         "place",
-        frozenset({"city", "town", "village", "hamlet", "borough", "suburb", "quarter", "neighbourhood"}),
+        frozenset(
+            {"city", "town", "village", "hamlet", "borough", "suburb", "quarter", "neighbourhood"}
+        ),
         PlaceKind.LOCALITY,
     ),
     ("public_transport", None, PlaceKind.STOP),

@@ -9,7 +9,9 @@ from geocoding.serializers import PlaceQuerySerializer
 
 
 class GeocodeView(PublicView):
-    @extend_schema(operation_id="searchPlaces", parameters=[PlaceQuerySerializer], responses=PlacePage)
+    @extend_schema(
+        operation_id="searchPlaces", parameters=[PlaceQuerySerializer], responses=PlacePage
+    )
     def get(self, request: Request) -> Response:
         matches = search_places(**PlaceQuerySerializer.parse(request.query_params))
         places = [Place.from_match(match) for match in matches]

@@ -7,31 +7,79 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     initial = True
 
-    dependencies = [
-    ]
+    dependencies = []
 
     operations = [
-        CreateExtension('postgis'),
+        CreateExtension("postgis"),
         TrigramExtension(),
         migrations.CreateModel(
-            name='Place',
+            name="Place",
             fields=[
-                ('id', models.BigAutoField(auto_created=True, primary_key=True, serialize=False, verbose_name='ID')),
-                ('source', models.TextField(choices=[('osm', 'Openstreetmap'), ('sample', 'Sample')])),
-                ('kind', models.TextField(choices=[('locality', 'Locality'), ('street', 'Street'), ('park', 'Park'), ('water', 'Water'), ('stop', 'Stop'), ('landmark', 'Landmark'), ('address', 'Address')])),
-                ('name', models.TextField()),
-                ('house_number', models.TextField(blank=True)),
-                ('locality', models.TextField(blank=True)),
-                ('point', django.contrib.gis.db.models.fields.PointField(geography=True, spatial_index=False, srid=4326)),
-                ('name_words', models.TextField(help_text='Normalized words of name, separated by spaces.')),
-                ('name_key', models.TextField(help_text='name_words without the spaces.')),
-                ('house_number_key', models.TextField(blank=True, help_text='Empty unless kind is address.')),
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                (
+                    "source",
+                    models.TextField(choices=[("osm", "Openstreetmap"), ("sample", "Sample")]),
+                ),
+                (
+                    "kind",
+                    models.TextField(
+                        choices=[
+                            ("locality", "Locality"),
+                            ("street", "Street"),
+                            ("park", "Park"),
+                            ("water", "Water"),
+                            ("stop", "Stop"),
+                            ("landmark", "Landmark"),
+                            ("address", "Address"),
+                        ]
+                    ),
+                ),
+                ("name", models.TextField()),
+                ("house_number", models.TextField(blank=True)),
+                ("locality", models.TextField(blank=True)),
+                (
+                    "point",
+                    django.contrib.gis.db.models.fields.PointField(
+                        geography=True, spatial_index=False, srid=4326
+                    ),
+                ),
+                (
+                    "name_words",
+                    models.TextField(help_text="Normalized words of name, separated by spaces."),
+                ),
+                ("name_key", models.TextField(help_text="name_words without the spaces.")),
+                (
+                    "house_number_key",
+                    models.TextField(blank=True, help_text="Empty unless kind is address."),
+                ),
             ],
             options={
-                'indexes': [models.Index(fields=['house_number_key', 'name_key'], name='place_prefix_index', opclasses=['text_pattern_ops', 'text_pattern_ops']), django.contrib.postgres.indexes.GinIndex(condition=models.Q(('house_number_key', '')), fields=['name_words'], name='place_name_trigram_index', opclasses=['gin_trgm_ops']), django.contrib.postgres.indexes.GinIndex(condition=models.Q(('house_number_key', ''), _negated=True), fields=['name_words'], name='place_address_trigram_index', opclasses=['gin_trgm_ops'])],
+                "indexes": [
+                    models.Index(
+                        fields=["house_number_key", "name_key"],
+                        name="place_prefix_index",
+                        opclasses=["text_pattern_ops", "text_pattern_ops"],
+                    ),
+                    django.contrib.postgres.indexes.GinIndex(
+                        condition=models.Q(("house_number_key", "")),
+                        fields=["name_words"],
+                        name="place_name_trigram_index",
+                        opclasses=["gin_trgm_ops"],
+                    ),
+                    django.contrib.postgres.indexes.GinIndex(
+                        condition=models.Q(("house_number_key", ""), _negated=True),
+                        fields=["name_words"],
+                        name="place_address_trigram_index",
+                        opclasses=["gin_trgm_ops"],
+                    ),
+                ],
             },
         ),
     ]

@@ -32,3 +32,4 @@ export * from './confirmation';
 export * from './usePullToRefresh';
 export * from './useErrorToast';
 export * from './useOpenUrl';
+export * from './useOpenSystemSettings';

@@ -43,7 +43,9 @@ export function AreaOptions({ onDone }: { onDone?: () => void }) {
           <ListRow
             icon={LocateFixed}
             label={status === 'unavailable' ? t('common:retry') : t('useMyLocation')}
-            description={status === 'unavailable' || status === 'locating' ? t(`options.${status}`) : undefined}
+            description={
+              status === 'unavailable' || status === 'locating' ? t(`options.${status}`) : undefined
+            }
             onPress={() => void choosePosition()}
           />
         )}

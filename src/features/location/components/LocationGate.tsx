@@ -35,7 +35,12 @@ function LocatingView() {
   const { colors } = useAppTheme();
   return (
     <Screen>
-      <View accessible role="progressbar" aria-label={t('options.locating')} style={styles.progress}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('options.locating')}
+        style={styles.progress}
+      >
         <ActivityIndicator size="large" color={colors.accent} aria-hidden />
         <AppText color="textMuted">{t('options.locating')}</AppText>
       </View>

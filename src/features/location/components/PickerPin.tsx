@@ -13,7 +13,9 @@ export function PickerPin({ isLifted }: { isLifted: boolean }) {
   const styles = useStyles();
   const { colors } = useAppTheme();
   const liftStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: withTiming(isLifted ? -spacing.md : 0, { duration: durationsMs.fast }) }],
+    transform: [
+      { translateY: withTiming(isLifted ? -spacing.md : 0, { duration: durationsMs.fast }) },
+    ],
   }));
 
   return (

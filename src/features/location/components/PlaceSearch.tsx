@@ -35,7 +35,9 @@ export function PlaceSearch({ onSelect, onBack, origin, children }: PlaceSearchP
   const { t } = useTranslation(['location', 'common']);
   const { center } = useViewerArea();
   const recentPlaces = useRecentPlacesStore((state) => state.places);
-  const { text, setText, hasText, searchedText, query, isCurrent } = usePlaceSearch(origin ?? center);
+  const { text, setText, hasText, searchedText, query, isCurrent } = usePlaceSearch(
+    origin ?? center,
+  );
 
   const selectPlace = (place: Place): void => {
     const chosenPlace = { name: place.name, point: { lat: place.lat, lng: place.lng } };

@@ -16,7 +16,12 @@ interface PlaceSearchOverlayProps {
 }
 
 /** Place search over the current screen, while mounted. */
-export function PlaceSearchOverlay({ origin, onSelect, onClose, children }: PlaceSearchOverlayProps) {
+export function PlaceSearchOverlay({
+  origin,
+  onSelect,
+  onClose,
+  children,
+}: PlaceSearchOverlayProps) {
   const { t } = useTranslation('location');
   const handleSelect = (place: ChosenPlace): void => {
     onClose();

@@ -39,13 +39,21 @@ export function PointPickerModal({ visible, ...props }: PointPickerProps & { vis
   );
 }
 
-function PointPicker({ title, initialPoint, radiusMeters, boundary, onConfirm, onClose }: PointPickerProps) {
+function PointPicker({
+  title,
+  initialPoint,
+  radiusMeters,
+  boundary,
+  onConfirm,
+  onClose,
+}: PointPickerProps) {
   const { t } = useTranslation(['location', 'common']);
   const styles = useStyles();
   const { colors, scheme } = useAppTheme();
   const insets = useSafeAreaInsets();
   const { MapSurface } = useAdapters();
-  const { selection, isMoving, moveToPlace, moveToPosition, mapProps } = usePointPicker(initialPoint);
+  const { selection, isMoving, moveToPlace, moveToPosition, mapProps } =
+    usePointPicker(initialPoint);
   const [isSearching, setIsSearching] = useState(false);
 
   useEffect(() => Keyboard.dismiss(), []);
@@ -57,13 +65,20 @@ function PointPicker({ title, initialPoint, radiusMeters, boundary, onConfirm, o
   const outline = { strokeColor: colors.accent, isDashed: true };
   const circles = [
     ...(boundary ? [{ id: 'boundary', ...boundary, ...outline }] : []),
-    ...(radiusMeters && !isMoving ? [{ id: 'area', center: selection.point, radiusMeters, ...outline }] : []),
+    ...(radiusMeters && !isMoving
+      ? [{ id: 'area', center: selection.point, radiusMeters, ...outline }]
+      : []),
   ];
 
   return (
     <View style={styles.picker} aria-hidden={isSearching}>
       <View style={styles.mapArea}>
-        <MapSurface {...mapProps} colorScheme={scheme} circles={circles} style={StyleSheet.absoluteFill} />
+        <MapSurface
+          {...mapProps}
+          colorScheme={scheme}
+          circles={circles}
+          style={StyleSheet.absoluteFill}
+        />
         <PickerPin isLifted={isMoving} />
         <View style={[styles.topBar, { top: insets.top + spacing.sm }]}>
           <IconButton icon={X} label={t('common:close')} variant="elevated" onPress={onClose} />
@@ -82,7 +97,9 @@ function PointPicker({ title, initialPoint, radiusMeters, boundary, onConfirm, o
           {title}
         </AppText>
         <AppText color={isOutside ? 'danger' : 'textMuted'} aria-live="polite">
-          {isOutside ? t('picker.outside', { distance: formatMeters(excessMeters) }) : t('picker.hint')}
+          {isOutside
+            ? t('picker.outside', { distance: formatMeters(excessMeters) })
+            : t('picker.hint')}
         </AppText>
         <Button
           label={t('picker.confirm')}
@@ -92,7 +109,11 @@ function PointPicker({ title, initialPoint, radiusMeters, boundary, onConfirm, o
         />
       </View>
       {isSearching && (
-        <PlaceSearchOverlay origin={selection.point} onSelect={moveToPlace} onClose={() => setIsSearching(false)} />
+        <PlaceSearchOverlay
+          origin={selection.point}
+          onSelect={moveToPlace}
+          onClose={() => setIsSearching(false)}
+        />
       )}
     </View>
   );

@@ -2,7 +2,12 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getDistanceMeters, type GeoPoint } from '@/core/geo';
-import { MIN_CAMERA_ZOOM, useAdapters, type MapSurfaceHandle, type SurfaceCamera } from '@/platform';
+import {
+  MIN_CAMERA_ZOOM,
+  useAdapters,
+  type MapSurfaceHandle,
+  type SurfaceCamera,
+} from '@/platform';
 
 import type { ChosenPlace } from '../stores/areaStore';
 import { usePositionReader } from './usePositionReader';
@@ -23,7 +28,10 @@ export function usePointPicker(initialPoint: GeoPoint | null | undefined) {
     const point = initialPoint ?? center;
     return point ? { center: point, zoom: STREET_ZOOM } : WORLD_CAMERA;
   });
-  const [selection, setSelection] = useState<ChosenPlace>({ point: initialCamera.center, name: null });
+  const [selection, setSelection] = useState<ChosenPlace>({
+    point: initialCamera.center,
+    name: null,
+  });
   const [isMoving, setIsMoving] = useState(false);
 
   const handleCameraIdle = (camera: SurfaceCamera): void => {
