@@ -6,5 +6,11 @@ export const API_TYPES_PATH = 'src/services/schema.generated.ts';
 export function generateApiFiles(openApiPath: string, typesPath: string): void {
   runManage(['spectacular', '--validate', '--fail-on-warn', '--file', openApiPath]);
   // A request field with a default is optional.
-  runCommand('openapi-typescript', [openApiPath, '--default-non-nullable', 'false', '--output', typesPath]);
+  runCommand('openapi-typescript', [
+    openApiPath,
+    '--default-non-nullable',
+    'false',
+    '--output',
+    typesPath,
+  ]);
 }

@@ -29,8 +29,16 @@ const SERVER_COMMANDS: ConcurrentlyCommandInput[] = [
 ];
 
 const APP_COMMANDS: ConcurrentlyCommandInput[] = [
-  { name: 'phone', command: `expo start dev/phone --dev-client --port ${METRO_PORT}`, ...expoOptions },
-  { name: 'preview', command: `expo start dev/browser --web --port ${PREVIEW_PORT}`, ...expoOptions },
+  {
+    name: 'phone',
+    command: `expo start dev/phone --dev-client --port ${METRO_PORT}`,
+    ...expoOptions,
+  },
+  {
+    name: 'preview',
+    command: `expo start dev/browser --web --port ${PREVIEW_PORT}`,
+    ...expoOptions,
+  },
 ];
 
 async function startDevelopment(includesApp: boolean): Promise<void> {
@@ -49,7 +57,8 @@ async function startDevelopment(includesApp: boolean): Promise<void> {
   if (includesApp) console.log(`Preview: http://localhost:${PREVIEW_PORT}`);
 
   const commands = includesApp ? [...SERVER_COMMANDS, ...APP_COMMANDS] : SERVER_COMMANDS;
-  await concurrently(commands, { killOthersOn: ['success', 'failure'], prefixColors: ['auto'] }).result;
+  await concurrently(commands, { killOthersOn: ['success', 'failure'], prefixColors: ['auto'] })
+    .result;
 }
 
 const { values } = parseArgs({ options: { 'server-only': { type: 'boolean' } } });

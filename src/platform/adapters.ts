@@ -47,7 +47,10 @@ export interface PhotoPicker {
   /** Rejects if a selected file cannot be decoded. */
   pickPhotos(options: { source: PhotoSource; maxCount: number }): Promise<PhotoPickResult>;
   /** Downloads a photo that the server already stores, so that a new post can upload it again. */
-  downloadPhoto(url: string, headers: Record<string, string>): Promise<LocalPhoto>;
+  downloadPhoto(
+    photo: { url: string; width: number; height: number },
+    headers: Record<string, string>,
+  ): Promise<LocalPhoto>;
   removePhoto(photo: LocalPhoto): Promise<void>;
   /** Appends `photo` to `form` as the multipart file `fieldName`. */
   appendPhoto(form: FormData, fieldName: string, photo: LocalPhoto): Promise<void>;

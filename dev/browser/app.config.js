@@ -1,0 +1,6 @@
+const createAppConfig = require('../../app.config');
+
+module.exports = (context) => {
+  const config = createAppConfig(context);
+  return { ...config, platforms: ['web'], plugins: [], web: { favicon: config.icon } };
+};

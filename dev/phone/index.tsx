@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+import { App } from '@/App';
+import type { Adapters } from '@/platform';
+import { nativeAdapters } from '@/platform/native';
+
+// The API runs on the machine that serves this bundle.
+const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+const apiBaseUrl = `http://${host}:${process.env.EXPO_PUBLIC_API_PORT ?? '8000'}`;
+
+const adapters: Adapters = { ...nativeAdapters };
+
+registerRootComponent(() => <App adapters={adapters} apiBaseUrl={apiBaseUrl} />);

@@ -1,0 +1,57 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const SMALL_PHONE = { width: 320, height: 568 };
+const MAX_SETTLE_ATTEMPTS = 6;
+const SETTLE_INTERVAL_MS = 350;
+
+// Keyboard focus and element nesting are rules of the DOM, which a phone does not have.
+const BROWSER_ONLY_RULES = [
+  'scrollable-region-focusable',
+  'aria-hidden-focus',
+  'nested-interactive',
+];
+
+/** Writes the first frame that repeats. A spinner never settles, so the attempts are bounded. */
+async function writeSettledFrame(page: Page, fileName: string) {
+  await expect(page.locator('[data-testid=map-surface][aria-busy=true]:visible')).toHaveCount(0);
+  let frame = await page.screenshot();
+  for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt++) {
+    await page.waitForTimeout(SETTLE_INTERVAL_MS);
+    const previousFrame = frame;
+    frame = await page.screenshot();
+    if (frame.equals(previousFrame)) break;
+  }
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  writeFileSync(`${OUTPUT_DIRECTORY}/${fileName}.png`, frame);
+}
+
+async function checkAccessibility(page: Page, fileName: string) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .disableRules(BROWSER_ONLY_RULES)
+    .analyze();
+  const findings = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
+  expect.soft(findings, `axe violations in ${fileName}`).toEqual([]);
+}
+
+/** Writes `name`-light.png and `name`-dark.png, and with `small`, `name`-small.png at 320×568. */
+export async function captureScreen(page: Page, name: string, { small = false } = {}) {
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await writeSettledFrame(page, `${name}-${colorScheme}`);
+    await checkAccessibility(page, `${name}-${colorScheme}`);
+  }
+  await page.emulateMedia({ colorScheme: 'light' });
+  if (small) {
+    const viewport = page.viewportSize()!;
+    await page.setViewportSize(SMALL_PHONE);
+    await writeSettledFrame(page, `${name}-small`);
+    await page.setViewportSize(viewport);
+  }
+}

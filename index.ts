@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { ProductionApp } from './App';
+
+registerRootComponent(ProductionApp);

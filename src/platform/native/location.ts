@@ -1,0 +1,46 @@
+import * as Location from 'expo-location';
+
+import type { LocationAdapter } from '../adapters';
+
+const DEFAULT_TIMEOUT_MS = 8_000;
+const LAST_KNOWN_MAX_AGE_MS = 5 * 60_000;
+
+/** expo-location has no timeout option, and a fix can take minutes indoors. */
+async function readCurrentFix(timeoutMs: number): Promise<Location.LocationObject | null> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  try {
+    return await Promise.race([
+      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+      new Promise<null>((resolve) => {
+        timer = setTimeout(() => resolve(null), timeoutMs);
+      }),
+    ]);
+  } catch {
+    // Location services are switched off.
+    return null;
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+export const nativeLocation: LocationAdapter = {
+  getPermissionStatus: async () => (await Location.getForegroundPermissionsAsync()).status,
+
+  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+
+  async readPosition({ timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
+    const permission = await Location.getForegroundPermissionsAsync();
+    if (!permission.granted) return null;
+
+    const fix =
+      (await readCurrentFix(timeoutMs)) ??
+      (await Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS }));
+    if (!fix) return null;
+
+    return {
+      lat: fix.coords.latitude,
+      lng: fix.coords.longitude,
+      isCoarse: permission.ios?.accuracy === 'reduced' || permission.android?.accuracy === 'coarse',
+    };
+  },
+};
