@@ -3,6 +3,334 @@ info:
   title: Hereabouts API
   version: '1'
 paths:
+  /circles:
+    get:
+      operationId: listCircles
+      description: The caller's circles, most recently joined first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 256
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      tags:
+      - circles
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CirclePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createCircle
+      tags:
+      - circles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateCircleRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Circle'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /circles/{circleId}:
+    get:
+      operationId: getCircle
+      parameters:
+      - in: path
+        name: circleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - circles
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Circle'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateCircle
+      parameters:
+      - in: path
+        name: circleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - circles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateCircleRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Circle'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteCircle
+      description: Also deletes the circle's posts, photos and threads.
+      parameters:
+      - in: path
+        name: circleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - circles
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /circles/{circleId}/invite-code:
+    put:
+      operationId: replaceCircleInviteCode
+      parameters:
+      - in: path
+        name: circleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - circles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteCodeRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Circle'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /circles/{circleId}/leave:
+    post:
+      operationId: leaveCircle
+      parameters:
+      - in: path
+        name: circleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - circles
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /circles/{circleId}/members:
+    get:
+      operationId: listCircleMembers
+      description: The longest-standing member first.
+      parameters:
+      - in: path
+        name: circleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 256
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      tags:
+      - circles
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CircleMemberPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /circles/{circleId}/members/{userId}:
+    delete:
+      operationId: removeCircleMember
+      description: The removed user cannot rejoin with the current invite code.
+      parameters:
+      - in: path
+        name: circleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - circles
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /circles/{circleId}/transfer:
+    post:
+      operationId: transferCircle
+      description: Makes another member the admin. The caller stays a member.
+      parameters:
+      - in: path
+        name: circleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - circles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TransferCircleRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Circle'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /circles/join:
+    post:
+      operationId: joinCircle
+      tags:
+      - circles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteCodeRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Circle'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /config:
     get:
       operationId: getConfig
@@ -127,6 +455,90 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    Circle:
+      title: Circle
+      description: A circle as one of its members sees it. Only the admin receives
+        `inviteCode`.
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        lat:
+          type: number
+        lng:
+          type: number
+        radiusKm:
+          type: number
+        memberCount:
+          type: integer
+        admin:
+          $ref: '#/components/schemas/UserSummary'
+        isAdmin:
+          type: boolean
+        inviteCode:
+          anyOf:
+          - type: string
+          - type: 'null'
+        joinedAt:
+          type: string
+      required:
+      - id
+      - name
+      - lat
+      - lng
+      - radiusKm
+      - memberCount
+      - admin
+      - isAdmin
+      - inviteCode
+      - joinedAt
+    CircleMember:
+      title: CircleMember
+      type: object
+      properties:
+        user:
+          $ref: '#/components/schemas/UserSummary'
+        isAdmin:
+          type: boolean
+        joinedAt:
+          type: string
+      required:
+      - user
+      - isAdmin
+      - joinedAt
+    CircleMemberPage:
+      title: CircleMemberPage
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CircleMember'
+        nextCursor:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - nextCursor
+    CirclePage:
+      title: CirclePage
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Circle'
+        nextCursor:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - nextCursor
     ClientConfig:
       title: ClientConfig
       type: object
@@ -150,6 +562,37 @@ components:
       - privacyUrl
       - contactEmail
       - limits
+    CreateCircleRequest:
+      type: object
+      properties:
+        inviteCode:
+          type: string
+          minLength: 1
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radiusKm:
+          type: number
+          format: double
+          maximum: 10.0
+          minimum: 0.5
+      required:
+      - inviteCode
+      - lat
+      - lng
+      - name
+      - radiusKm
     ErrorResponse:
       title: ErrorResponse
       type: object
@@ -178,6 +621,14 @@ components:
           - ok
       required:
       - status
+    InviteCodeRequest:
+      type: object
+      properties:
+        inviteCode:
+          type: string
+          minLength: 1
+      required:
+      - inviteCode
     Limits:
       title: Limits
       type: object
@@ -308,6 +759,36 @@ components:
       enum:
       - member
       - moderator
+    TransferCircleRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
+    UpdateCircleRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radiusKm:
+          type: number
+          format: double
+          maximum: 10.0
+          minimum: 0.5
     UpdateMeRequest:
       type: object
       properties:
@@ -327,6 +808,24 @@ components:
           - exact
           - approx
           type: string
+    UserSummary:
+      title: UserSummary
+      description: What other users may know about a named user.
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        avatarUrl:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - id
+      - displayName
+      - avatarUrl
   securitySchemes:
     accessToken:
       type: http
