@@ -68,6 +68,9 @@ class User(AbstractBaseUser):
     def has_module_perms(self, app_label: str) -> bool:
         return self.is_moderator
 
+    def has_usable_password(self) -> bool:
+        return False
+
     def get_short_name(self) -> str:
         return self.display_name
 
@@ -88,3 +91,27 @@ class UserBlock(models.Model):
 
     def __str__(self) -> str:
         return f"{self.blocker_id} blocks {self.blocked_id}"
+
+
+class DeviceSession(models.Model):
+    """One sign-in on one device. Each refresh token names its session and a generation of it."""
+
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+    user = models.ForeignKey(User, models.CASCADE, related_name="+")
+    generation = models.PositiveIntegerField(default=0)
+    expires_at = models.DateTimeField(db_index=True)
+
+    def __str__(self) -> str:
+        return f"Session of {self.user_id}"
+
+
+class SignInCode(models.Model):
+    """The single-use code that carries a Google sign-in from the browser to the app."""
+
+    code_hash = models.CharField(primary_key=True, max_length=43)
+    code_challenge = models.CharField(max_length=43)
+    user = models.ForeignKey(User, models.CASCADE, related_name="+")
+    expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return f"Sign-in code of {self.user_id}"

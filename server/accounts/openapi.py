@@ -4,7 +4,7 @@ from drf_spectacular.openapi import AutoSchema
 from accounts.authentication import AccessTokenAuthentication
 
 
-class AccessTokenScheme(OpenApiAuthenticationExtension):  # type: ignore[no-untyped-call]
+class AccessTokenScheme(OpenApiAuthenticationExtension):
     target_class = AccessTokenAuthentication
     name = "accessToken"
 

@@ -21,7 +21,7 @@ def build_components(types: Iterable[Any]) -> dict[str, Any]:
     return components
 
 
-class SchemaExtension(OpenApiSerializerExtension):  # type: ignore[no-untyped-call]
+class SchemaExtension(OpenApiSerializerExtension):
     target_class = Schema
     match_subclasses = True
 

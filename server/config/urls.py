@@ -1,9 +1,9 @@
 from django.contrib import admin
-from django.urls import include, path
+from django.urls import URLPattern, URLResolver, include, path
 
 from config.views import ClientConfigView, HealthView
 
-api_urlpatterns = [
+api_urlpatterns: list[URLPattern | URLResolver] = [
     path("health", HealthView.as_view()),
     path("config", ClientConfigView.as_view()),
     path("", include("accounts.urls")),
@@ -18,6 +18,7 @@ api_urlpatterns = [
 
 urlpatterns = [
     path("api/v1/", include(api_urlpatterns)),
+    path("", include("accounts.web_urls")),
     path("admin/", admin.site.urls),
 ]
 

@@ -25,6 +25,8 @@ MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 CORS_ALLOWED_ORIGIN_REGEXES = [f"^{PREVIEW_ORIGIN_PATTERN}$"]
 CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key"]
+# The preview watches its sign-in popup, which an opener policy would detach from it.
+SECURE_CROSS_ORIGIN_OPENER_POLICY = None
 
 GOOGLE_CLIENT_ID = "hereabouts-development"
 GOOGLE_CLIENT_SECRET = "development-only-secret"

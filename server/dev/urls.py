@@ -1,11 +1,15 @@
 from django.contrib.staticfiles.urls import staticfiles_urlpatterns
+from django.urls import include, path
 
 from config.urls import handler400, handler404, handler500
 from config.urls import urlpatterns as production_urlpatterns
+from dev.token_view import LoginTokenView
 
 __all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
 
 urlpatterns = [
     *production_urlpatterns,
+    path("dev/openid/", include("dev.openid.urls")),
+    path("dev/test-token", LoginTokenView.as_view()),
     *staticfiles_urlpatterns(),
 ]

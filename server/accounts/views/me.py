@@ -1,16 +1,25 @@
+from http import HTTPStatus
+
 from drf_spectacular.utils import extend_schema
+from rest_framework.permissions import BasePermission, IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_member
+from accounts.permissions import IsMember
 from accounts.schemas import Me
 from accounts.serializers import UpdateMeSerializer
+from accounts.services.deletion import delete_account
 from accounts.services.profile import update_profile
 from common.views import get_base_url
 
 
 class MeView(APIView):
+    def get_permissions(self) -> list[BasePermission]:
+        # A suspended user can still delete the account.
+        return [IsAuthenticated() if self.request.method == "DELETE" else IsMember()]
+
     @extend_schema(operation_id="getMe", responses=Me)
     def get(self, request: Request) -> Response:
         return Response(Me.from_user(get_member(request), get_base_url(request)))
@@ -20,3 +29,9 @@ class MeView(APIView):
         user = get_member(request)
         update_profile(user=user, changes=UpdateMeSerializer.parse(request.data))
         return Response(Me.from_user(user, get_base_url(request)))
+
+    @extend_schema(operation_id="deleteMe", responses={204: None})
+    def delete(self, request: Request) -> Response:
+        """Erases the account and its content, and mails a confirmation."""
+        delete_account(user=get_member(request))
+        return Response(status=HTTPStatus.NO_CONTENT)
