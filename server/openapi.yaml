@@ -3,6 +3,164 @@ info:
   title: Hereabouts API
   version: '1'
 paths:
+  /auth/google:
+    post:
+      operationId: signIn
+      description: Exchanges the single-use code and its PKCE verifier for tokens.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/google/callback:
+    get:
+      operationId: completeGoogleConsent
+      description: Google's redirect target. Redirects to the app's `redirectUri`
+        with `code` or `error`.
+      parameters:
+      - in: query
+        name: code
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: error
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: state
+        schema:
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - auth
+      responses:
+        '302':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/google/start:
+    get:
+      operationId: startGoogleSignIn
+      description: Opened in the system browser. Redirects to Google's consent page.
+      parameters:
+      - in: query
+        name: codeChallenge
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{43}$
+        required: true
+      - in: query
+        name: redirectUri
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+        required: true
+      tags:
+      - auth
+      responses:
+        '302':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/logout:
+    post:
+      operationId: signOut
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /avatars/{avatarId}.jpg:
+    get:
+      operationId: getAvatar
+      parameters:
+      - in: path
+        name: avatarId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - avatars
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /circles:
     get:
       operationId: listCircles
@@ -453,6 +611,67 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteMe
+      description: Erases the account and its content, and mails a confirmation.
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /me/avatar:
+    put:
+      operationId: uploadAvatar
+      tags:
+      - me
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadAvatarRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: removeAvatar
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
     Circle:
@@ -754,11 +973,57 @@ components:
       enum:
       - osm
       - sample
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+          minLength: 1
+      required:
+      - refreshToken
     Role:
       title: Role
       enum:
       - member
       - moderator
+    SignInRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+        codeVerifier:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9._~-]{43,128}$
+      required:
+      - code
+      - codeVerifier
+    SignInResult:
+      title: SignInResult
+      type: object
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+        user:
+          $ref: '#/components/schemas/Me'
+      required:
+      - accessToken
+      - refreshToken
+      - user
+    TokenPair:
+      title: TokenPair
+      type: object
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+      required:
+      - accessToken
+      - refreshToken
     TransferCircleRequest:
       type: object
       properties:
@@ -808,6 +1073,14 @@ components:
           - exact
           - approx
           type: string
+    UploadAvatarRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     UserSummary:
       title: UserSummary
       description: What other users may know about a named user.
