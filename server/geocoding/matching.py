@@ -38,8 +38,11 @@ class PlaceMatch:
     similarity: float = 1.0
 
     @property
-    def sort_key(self) -> tuple[int, float, float]:
-        return (self.level, -self.similarity, self.distance_meters)
+    def sort_key(self) -> tuple[int, float, bool, float]:
+        has_other_spacing = (
+            self.level == MatchLevel.EXACT and self.place.name_words != self.term.text
+        )
+        return (self.level, -self.similarity, has_other_spacing, self.distance_meters)
 
 
 def match_prefix(term: SearchTerm, origin: Point | None) -> list[PlaceMatch]:
@@ -74,7 +77,7 @@ def match_typos(term: SearchTerm, origin: Point | None) -> list[PlaceMatch]:
     """Takes candidates from the trigram index and scores them by their character sequence."""
     if len(term.name_key) < MIN_TYPO_KEY_LENGTH:
         return []
-    text = " ".join(term.words)
+    text = term.text
     candidates = (
         _filter_places(term, origin)
         .filter(Q(name_words__trigram_similar=text) | Q(name_words__trigram_word_similar=text))

@@ -21,6 +21,10 @@ class SearchTerm:
     is_number_first: bool = False
 
     @property
+    def text(self) -> str:
+        return " ".join(self.words)
+
+    @property
     def name_key(self) -> str:
         return "".join(self.words)
 

@@ -24,7 +24,6 @@ _KIND_RULES: tuple[tuple[str, frozenset[str] | None, PlaceKind], ...] = (
     ("railway", frozenset({"station", "halt", "tram_stop", "platform", "stop"}), PlaceKind.STOP),
     ("highway", frozenset({"bus_stop", "platform"}), PlaceKind.STOP),
     ("highway", None, PlaceKind.STREET),
-    ("railway", None, PlaceKind.STREET),
     ("waterway", None, PlaceKind.WATER),
     ("natural", frozenset({"water", "bay", "wetland"}), PlaceKind.WATER),
     ("natural", frozenset({"wood", "heath", "grassland"}), PlaceKind.PARK),
