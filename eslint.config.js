@@ -61,7 +61,7 @@ module.exports = defineConfig([
   globalIgnores(['server', '**/dist', '**/.expo', '**/*.generated.ts', 'playwright-report']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: './tsconfig.test.json' } } },
+    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
     rules: {
       // tsc checks these, without parsing every imported package again.
       'import/namespace': 'off',

@@ -7,7 +7,6 @@ const SERVER_START_TIMEOUT_MS = 900_000;
 
 export default defineConfig({
   testDir: 'e2e',
-  tsconfig: 'tsconfig.test.json',
   timeout: 240_000,
   expect: { timeout: 30_000 },
   fullyParallel: true,

@@ -36,7 +36,7 @@ export function requireFreePort(variableName: string, port: number): Promise<voi
 }
 
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories = String(process.env.PATH).split(path.delimiter);
   return (
     process.env.CHROMIUM_PATH ||
     CHROMIUM_EXECUTABLES.flatMap((name) =>

@@ -17,7 +17,7 @@ export function buildMe(overrides: Partial<ApiSchemas['Me']> = {}): ApiSchemas['
 }
 
 export function buildUserSummary(
-  overrides: Partial<ApiSchemas['UserSummary']> = {},
-): ApiSchemas['UserSummary'] {
+  overrides: Partial<Pick<ApiSchemas['Me'], 'id' | 'displayName' | 'avatarUrl'>> = {},
+): Pick<ApiSchemas['Me'], 'id' | 'displayName' | 'avatarUrl'> {
   return { id: 'user-lena', displayName: 'Lena', avatarUrl: null, ...overrides };
 }

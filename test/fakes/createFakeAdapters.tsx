@@ -46,7 +46,7 @@ export function createFakeAdapters() {
       readPosition: jest.fn(async () => ({ ...DEVICE_POSITION, isCoarse: false })),
     },
     photoPicker: {
-      pickPhotos: jest.fn(async () => ({ status: 'picked', photos: [createPhoto()] })),
+      pickPhotos: jest.fn(async () => ({ status: 'picked' as const, photos: [createPhoto()] })),
       downloadPhoto: jest.fn(async () => createPhoto()),
       removePhoto: jest.fn(async () => {}),
       appendPhoto: jest.fn(async (form, fieldName, photo) => form.append(fieldName, photo.uri)),
