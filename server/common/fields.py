@@ -1,5 +1,7 @@
 import math
+from functools import cache
 from typing import Any
+from zoneinfo import available_timezones
 
 from rest_framework import serializers
 
@@ -10,6 +12,8 @@ WHITESPACE_CHARACTERS = (
     "\t\n\v\f\r \u00a0\u1680\u2000\u2001\u2002\u2003\u2004\u2005\u2006\u2007\u2008\u2009\u200a"
     "\u2028\u2029\u202f\u205f\u3000\ufeff"
 )
+
+_get_time_zone_names = cache(available_timezones)
 
 
 class TrimmedTextField(serializers.CharField):
@@ -52,3 +56,13 @@ class LongitudeField(FiniteFloatField):
 class RadiusKmField(FiniteFloatField):
     def __init__(self, **options: Any) -> None:
         super().__init__(min_value=MIN_RADIUS_KM, max_value=MAX_RADIUS_KM, **options)
+
+
+class TimeZoneField(serializers.CharField):
+    default_error_messages = {"invalid": "Expected an IANA time zone, such as Europe/Madrid."}
+
+    def to_internal_value(self, data: Any) -> str:
+        name = super().to_internal_value(data)
+        if name not in _get_time_zone_names():
+            self.fail("invalid")
+        return name

@@ -1,4 +1,5 @@
 import os
+from datetime import timedelta
 
 from celery import Celery
 from celery.schedules import crontab
@@ -14,5 +15,16 @@ app.conf.beat_schedule = {
     "delete-expired-credentials": {
         "task": "accounts.tasks.delete_expired_credentials",
         "schedule": crontab(minute=17),
+    },
+    "publish-scheduled-posts": {
+        "task": "posts.tasks.publish_scheduled_posts",
+        "schedule": timedelta(seconds=2),
+        # Runs that queued up while no worker ran are dropped, since one run catches up.
+        "options": {"expires": 10},
+    },
+    "expire-posts": {"task": "posts.tasks.expire_posts", "schedule": timedelta(minutes=1)},
+    "create-next-occurrences": {
+        "task": "posts.tasks.create_next_occurrences",
+        "schedule": timedelta(seconds=20),
     },
 }
