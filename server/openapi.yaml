@@ -161,6 +161,48 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /businesses/{businessId}/posts:
+    get:
+      operationId: listBusinessPosts
+      description: The visible posts published today in the business's time zone,
+        newest first.
+      parameters:
+      - in: path
+        name: businessId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 256
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      tags:
+      - businesses
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /circles:
     get:
       operationId: listCircles
@@ -429,6 +471,47 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /circles/{circleId}/posts:
+    get:
+      operationId: listCirclePosts
+      description: The circle's active posts, newest first, wherever the caller is.
+      parameters:
+      - in: path
+        name: circleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 256
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      tags:
+      - circles
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /circles/{circleId}/transfer:
     post:
       operationId: transferCircle
@@ -567,6 +650,82 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /map:
+    get:
+      operationId: getMap
+      description: |-
+        Heat spots for the whole radius, and at most 300 markers.
+
+        `bbox` limits the markers to the grid cells that it touches. Up to about 1.5 km wide, it
+        also opens their heat spots into markers.
+      parameters:
+      - in: query
+        name: bbox
+        schema:
+          type: string
+          examples:
+          - -3.71,40.39,-3.69,40.41
+        description: The viewport, as west,south,east,north.
+      - in: query
+        name: eventsFrom
+        schema:
+          type: string
+          format: date-time
+        description: Leaves out events that end at or before this time.
+      - in: query
+        name: eventsUntil
+        schema:
+          type: string
+          format: date-time
+        description: Leaves out events that start at or after this time.
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: layers
+        schema:
+          type: string
+          examples:
+          - posts,alerts
+        description: Comma-separated. All layers when absent.
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      - in: query
+        name: radiusKm
+        schema:
+          type: number
+          format: double
+          maximum: 10.0
+          minimum: 0.5
+          default: 2.0
+      tags:
+      - map
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostMap'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /me:
     get:
       operationId: getMe
@@ -672,8 +831,832 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /me/posts:
+    get:
+      operationId: listOwnPosts
+      description: The caller's posts of every status, latest `publishAt` first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 256
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /photos/{photoId}:
+    get:
+      operationId: getPhoto
+      parameters:
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /photos/{photoId}/thumbnail:
+    get:
+      operationId: getPhotoThumbnail
+      parameters:
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /photos/{photoId}/view:
+    post:
+      operationId: markPhotoSeen
+      parameters:
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /posts:
+    get:
+      operationId: listNearbyPosts
+      description: Visible posts in the radius, by distance and then recency.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 256
+      - in: query
+        name: eventsFrom
+        schema:
+          type: string
+          format: date-time
+        description: Leaves out events that end at or before this time.
+      - in: query
+        name: eventsUntil
+        schema:
+          type: string
+          format: date-time
+        description: Leaves out events that start at or after this time.
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: layers
+        schema:
+          type: string
+          examples:
+          - posts,alerts
+        description: Comma-separated. All layers when absent.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      - in: query
+        name: radiusKm
+        schema:
+          type: number
+          format: double
+          maximum: 10.0
+          minimum: 0.5
+          default: 2.0
+      tags:
+      - posts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createPost
+      description: Answers 429 with `retryAfterSeconds` past the hourly limit.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 128
+        description: A repeated key returns what its first request created.
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreatePostRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /posts/{postId}:
+    get:
+      operationId: getPost
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        description: With lng, the origin of distanceMeters.
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updatePost
+      description: Never moves the post or changes its location mode or anonymity.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdatePostRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deletePost
+      description: Also cancels a scheduled post, and ends the series of an upcoming
+        weekly event.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /posts/{postId}/duplicate:
+    post:
+      operationId: duplicatePost
+      description: Publishes a copy of the caller's balloon, photos included. Requires
+        Pro.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 128
+        description: A repeated key returns what its first request created.
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /posts/{postId}/end-series:
+    post:
+      operationId: endSeries
+      description: Stops the weekly repeat. The upcoming occurrence still takes place.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /posts/{postId}/heart:
+    post:
+      operationId: addPostHeart
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: removePostHeart
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /posts/{postId}/photos:
+    post:
+      operationId: addPhoto
+      description: The first photo is the cover until another is chosen.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 128
+        description: A repeated key returns what its first request created.
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AddPhotoRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /posts/{postId}/photos/{photoId}:
+    patch:
+      operationId: updatePhoto
+      parameters:
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdatePhotoRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: removePhoto
+      description: Removing the cover promotes the first photo.
+      parameters:
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /posts/{postId}/renew:
+    post:
+      operationId: renewAlert
+      description: Adds 12 hours to a lost pet or item, up to 14 days after its publication.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /posts/{postId}/resolve:
+    post:
+      operationId: resolveAlert
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /posts/{postId}/rsvp:
+    post:
+      operationId: setRsvp
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RsvpRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: removeRsvp
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /posts/{postId}/sightings:
+    get:
+      operationId: listSightings
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 256
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SightingPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /posts/{postId}/sightings/{sightingId}:
+    delete:
+      operationId: removeSighting
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: sightingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /posts/{postId}/vote:
+    post:
+      operationId: castAlertVote
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VoteRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: retractAlertVote
+      description: Also removes the caller's sighting.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    AddPhotoRequest:
+      type: object
+      properties:
+        isCover:
+          type: boolean
+          description: True makes it the cover.
+        altText:
+          type: string
+          maxLength: 300
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+    AlertType:
+      title: AlertType
+      enum:
+      - community
+      - danger
+      - emergency
+      - lost_item
+      - lost_pet
+      - traffic
+    BalloonType:
+      title: BalloonType
+      enum:
+      - greeting
+      - notice
+      - question
+      - recommendation
+    BusinessSummary:
+      title: BusinessSummary
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        logoUrl:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - id
+      - name
+      - logoUrl
     Circle:
       title: Circle
       description: A circle as one of its members sees it. Only the admin receives
@@ -812,6 +1795,131 @@ components:
       - lng
       - name
       - radiusKm
+    CreateEventRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        category:
+          enum:
+          - music
+          - workshop
+          - fair
+          - bazaar
+          - sport
+          - theatre
+          - convention
+          - other
+          type: string
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+          minLength: 1
+        cost:
+          type: string
+          maxLength: 60
+        repeatWeekly:
+          type: boolean
+      required:
+      - category
+      - endsAt
+      - startsAt
+      - timeZone
+      - title
+    CreatePostRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - balloon
+          - alert
+          - event
+          type: string
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          description: A business balloon sits at its business's address instead.
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        locMode:
+          enum:
+          - exact
+          - approx
+          type: string
+          description: Defaults to approx when anonymous, otherwise to the account's
+            default.
+        anonymous:
+          type: boolean
+          description: Defaults to the account's default where anonymity is allowed.
+        balloonType:
+          enum:
+          - question
+          - recommendation
+          - notice
+          - greeting
+          - null
+          type:
+          - string
+          - 'null'
+        alertType:
+          enum:
+          - emergency
+          - danger
+          - traffic
+          - lost_pet
+          - lost_item
+          - community
+          - null
+          type:
+          - string
+          - 'null'
+        circleId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        businessId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        durationHours:
+          type:
+          - integer
+          - 'null'
+          maximum: 24
+          minimum: 1
+        publishAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: Requires businessId and Pro.
+        event:
+          oneOf:
+          - $ref: '#/components/schemas/CreateEventRequest'
+          - type: 'null'
+      required:
+      - kind
+      - lat
+      - lng
+      - text
     ErrorResponse:
       title: ErrorResponse
       type: object
@@ -831,6 +1939,17 @@ components:
       required:
       - code
       - message
+    EventCategory:
+      title: EventCategory
+      enum:
+      - bazaar
+      - convention
+      - fair
+      - music
+      - other
+      - sport
+      - theatre
+      - workshop
     Health:
       title: Health
       type: object
@@ -840,6 +1959,25 @@ components:
           - ok
       required:
       - status
+    HeatSpot:
+      title: HeatSpot
+      description: A grid cell with 5 or more posts, drawn at the mean of their display
+        points.
+      type: object
+      properties:
+        id:
+          type: integer
+        lat:
+          type: number
+        lng:
+          type: number
+        count:
+          type: integer
+      required:
+      - id
+      - lat
+      - lng
+      - count
     InviteCodeRequest:
       type: object
       properties:
@@ -848,6 +1986,14 @@ components:
           minLength: 1
       required:
       - inviteCode
+    Layer:
+      title: Layer
+      enum:
+      - alerts
+      - businesses
+      - circles
+      - events
+      - posts
     Limits:
       title: Limits
       type: object
@@ -873,6 +2019,89 @@ components:
       enum:
       - approx
       - exact
+    MapMarker:
+      title: MapMarker
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/PostKind'
+        layer:
+          $ref: '#/components/schemas/Layer'
+        balloonType:
+          anyOf:
+          - $ref: '#/components/schemas/BalloonType'
+          - type: 'null'
+        alertType:
+          anyOf:
+          - $ref: '#/components/schemas/AlertType'
+          - type: 'null'
+        eventCategory:
+          anyOf:
+          - $ref: '#/components/schemas/EventCategory'
+          - type: 'null'
+        label:
+          description: The start of the event's title or the post's text.
+          type: string
+        displayLat:
+          type: number
+        displayLng:
+          type: number
+        status:
+          $ref: '#/components/schemas/PostStatus'
+        expiresAt:
+          type: string
+        isOwner:
+          type: boolean
+        isInHeatSpot:
+          description: A heat spot also counts this post.
+          type: boolean
+        cover:
+          anyOf:
+          - $ref: '#/components/schemas/MarkerCover'
+          - type: 'null'
+        eventStartsAt:
+          anyOf:
+          - type: string
+          - type: 'null'
+        businessLogoUrl:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - id
+      - kind
+      - layer
+      - balloonType
+      - alertType
+      - eventCategory
+      - label
+      - displayLat
+      - displayLng
+      - status
+      - expiresAt
+      - isOwner
+      - isInHeatSpot
+      - cover
+      - eventStartsAt
+      - businessLogoUrl
+    MarkerCover:
+      title: MarkerCover
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        thumbnailUrl:
+          type: string
+        isSeen:
+          type: boolean
+      required:
+      - id
+      - thumbnailUrl
+      - isSeen
     Me:
       title: Me
       description: The caller's own account.
@@ -912,6 +2141,33 @@ components:
       - defaultLocMode
       - isSuspended
       - createdAt
+    Photo:
+      title: Photo
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+        thumbnailUrl:
+          type: string
+        width:
+          type: integer
+        height:
+          type: integer
+        altText:
+          type: string
+        isSeen:
+          type: boolean
+      required:
+      - id
+      - url
+      - thumbnailUrl
+      - width
+      - height
+      - altText
+      - isSeen
     Place:
       title: Place
       description: A place whose `source` is `osm` has to be shown with the OpenStreetMap
@@ -973,6 +2229,257 @@ components:
       enum:
       - osm
       - sample
+    Post:
+      title: Post
+      description: A balloon, an alert or an event. Only its owner gets the true point,
+        `lat` and `lng`.
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/PostKind'
+        layer:
+          $ref: '#/components/schemas/Layer'
+        balloonType:
+          anyOf:
+          - $ref: '#/components/schemas/BalloonType'
+          - type: 'null'
+        alertType:
+          anyOf:
+          - $ref: '#/components/schemas/AlertType'
+          - type: 'null'
+        text:
+          type: string
+        displayLat:
+          type: number
+        displayLng:
+          type: number
+        lat:
+          type: number
+        lng:
+          type: number
+        locMode:
+          $ref: '#/components/schemas/LocationMode'
+        anonymous:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/PostStatus'
+        publishAt:
+          type: string
+        expiresAt:
+          type: string
+        editedAt:
+          anyOf:
+          - type: string
+          - type: 'null'
+        author:
+          anyOf:
+          - $ref: '#/components/schemas/UserSummary'
+          - type: 'null'
+        isOwner:
+          type: boolean
+        threadId:
+          type: string
+          format: uuid
+        replyCount:
+          type: integer
+        heartsCount:
+          type: integer
+        hasHeart:
+          type: boolean
+        distanceMeters:
+          anyOf:
+          - type: number
+          - type: 'null'
+        coverPhotoId:
+          anyOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+        business:
+          anyOf:
+          - $ref: '#/components/schemas/BusinessSummary'
+          - type: 'null'
+        circle:
+          anyOf:
+          - $ref: '#/components/schemas/PostCircle'
+          - type: 'null'
+        alert:
+          anyOf:
+          - $ref: '#/components/schemas/PostAlert'
+          - type: 'null'
+        event:
+          anyOf:
+          - $ref: '#/components/schemas/PostEvent'
+          - type: 'null'
+      required:
+      - id
+      - kind
+      - layer
+      - balloonType
+      - alertType
+      - text
+      - displayLat
+      - displayLng
+      - locMode
+      - anonymous
+      - status
+      - publishAt
+      - expiresAt
+      - editedAt
+      - author
+      - isOwner
+      - threadId
+      - replyCount
+      - heartsCount
+      - hasHeart
+      - distanceMeters
+      - coverPhotoId
+      - photos
+      - business
+      - circle
+      - alert
+      - event
+    PostAlert:
+      title: PostAlert
+      type: object
+      properties:
+        seenCount:
+          type: integer
+        goneCount:
+          type: integer
+        viewerVote:
+          anyOf:
+          - $ref: '#/components/schemas/Vote'
+          - type: 'null'
+        lastConfirmedAt:
+          anyOf:
+          - type: string
+          - type: 'null'
+        resolvedAt:
+          anyOf:
+          - type: string
+          - type: 'null'
+        canRenew:
+          type: boolean
+      required:
+      - seenCount
+      - goneCount
+      - viewerVote
+      - lastConfirmedAt
+      - resolvedAt
+      - canRenew
+    PostCircle:
+      title: PostCircle
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
+    PostEvent:
+      title: PostEvent
+      type: object
+      properties:
+        title:
+          type: string
+        category:
+          $ref: '#/components/schemas/EventCategory'
+        startsAt:
+          type: string
+        endsAt:
+          type: string
+        timeZone:
+          type: string
+        cost:
+          type: string
+        repeatWeekly:
+          type: boolean
+        interestedCount:
+          type: integer
+        goingCount:
+          type: integer
+        viewerRsvp:
+          anyOf:
+          - $ref: '#/components/schemas/RsvpState'
+          - type: 'null'
+      required:
+      - title
+      - category
+      - startsAt
+      - endsAt
+      - timeZone
+      - cost
+      - repeatWeekly
+      - interestedCount
+      - goingCount
+      - viewerRsvp
+    PostKind:
+      title: PostKind
+      enum:
+      - alert
+      - balloon
+      - event
+    PostMap:
+      title: PostMap
+      type: object
+      properties:
+        markers:
+          type: array
+          items:
+            $ref: '#/components/schemas/MapMarker'
+        heatSpots:
+          type: array
+          items:
+            $ref: '#/components/schemas/HeatSpot'
+        totalCount:
+          description: Visible posts in the radius, whatever `bbox`.
+          type: integer
+        isTruncated:
+          description: The farthest markers were left out. A smaller `bbox` returns
+            them.
+          type: boolean
+      required:
+      - markers
+      - heatSpots
+      - totalCount
+      - isTruncated
+    PostPage:
+      title: PostPage
+      description: 'A page of posts. It has no total: `totalCount` of `GET /map` counts
+        the same radius.'
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Post'
+        nextCursor:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - nextCursor
+    PostStatus:
+      title: PostStatus
+      enum:
+      - active
+      - deleted
+      - expired
+      - hidden
+      - resolved
+      - scheduled
     RefreshTokenRequest:
       type: object
       properties:
@@ -986,6 +2493,55 @@ components:
       enum:
       - member
       - moderator
+    RsvpRequest:
+      type: object
+      properties:
+        state:
+          enum:
+          - interested
+          - going
+          type: string
+      required:
+      - state
+    RsvpState:
+      title: RsvpState
+      enum:
+      - going
+      - interested
+    Sighting:
+      title: Sighting
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        lat:
+          type: number
+        lng:
+          type: number
+        createdAt:
+          type: string
+      required:
+      - id
+      - lat
+      - lng
+      - createdAt
+    SightingPage:
+      title: SightingPage
+      description: The trail of a lost pet or item, oldest first.
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Sighting'
+        nextCursor:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - nextCursor
     SignInRequest:
       type: object
       properties:
@@ -1054,6 +2610,38 @@ components:
           format: double
           maximum: 10.0
           minimum: 0.5
+    UpdateEventRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        category:
+          enum:
+          - music
+          - workshop
+          - fair
+          - bazaar
+          - sport
+          - theatre
+          - convention
+          - other
+          type: string
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+          minLength: 1
+        cost:
+          type: string
+          maxLength: 60
+        repeatWeekly:
+          type: boolean
     UpdateMeRequest:
       type: object
       properties:
@@ -1073,6 +2661,43 @@ components:
           - exact
           - approx
           type: string
+    UpdatePhotoRequest:
+      type: object
+      properties:
+        isCover:
+          type: boolean
+          description: True makes it the cover.
+        altText:
+          type: string
+          maxLength: 300
+    UpdatePostRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+        balloonType:
+          enum:
+          - question
+          - recommendation
+          - notice
+          - greeting
+          type: string
+        coverPhotoId:
+          type: string
+          format: uuid
+        durationHours:
+          type: integer
+          maximum: 24
+          minimum: 1
+          description: Only while scheduled.
+        publishAt:
+          type: string
+          format: date-time
+          description: Only while scheduled.
+        event:
+          $ref: '#/components/schemas/UpdateEventRequest'
     UploadAvatarRequest:
       type: object
       properties:
@@ -1099,6 +2724,32 @@ components:
       - id
       - displayName
       - avatarUrl
+    Vote:
+      title: Vote
+      enum:
+      - gone
+      - seen
+    VoteRequest:
+      type: object
+      properties:
+        vote:
+          enum:
+          - seen
+          - gone
+          type: string
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          description: With lng, a sighting of a lost pet or item.
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - vote
   securitySchemes:
     accessToken:
       type: http
