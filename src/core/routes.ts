@@ -30,8 +30,7 @@ export type StackRoutes = {
       }
     | undefined;
   EditPost: { postId: string };
-  /** `originFrame` is the marker or thumbnail that the cover photo grows from. */
-  PostDetail: { postId: string; originFrame?: WindowFrame };
+  PostDetail: { postId: string; transition?: 'fade' };
   MyPosts: undefined;
   Conversation: { threadId: string; focusInput?: boolean };
   Inbox: undefined;
