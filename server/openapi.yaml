@@ -161,6 +161,238 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /businesses:
+    post:
+      operationId: createBusiness
+      description: Answers 409 `business_exists` if the caller already has a business.
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateBusinessRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /businesses/{businessId}:
+    get:
+      operationId: getBusiness
+      parameters:
+      - in: path
+        name: businessId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - businesses
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateBusiness
+      description: A new `differentiator` requires Pro.
+      parameters:
+      - in: path
+        name: businessId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateBusinessRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /businesses/{businessId}/heart:
+    post:
+      operationId: addBusinessHeart
+      parameters:
+      - in: path
+        name: businessId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - businesses
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: removeBusinessHeart
+      parameters:
+      - in: path
+        name: businessId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - businesses
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /businesses/{businessId}/logo:
+    put:
+      operationId: uploadLogo
+      parameters:
+      - in: path
+        name: businessId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadLogoRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: removeLogo
+      parameters:
+      - in: path
+        name: businessId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - businesses
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /businesses/{businessId}/logos/{logoId}.jpg:
+    get:
+      operationId: getLogo
+      parameters:
+      - in: path
+        name: businessId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: logoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - businesses
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /businesses/{businessId}/posts:
     get:
       operationId: listBusinessPosts
@@ -650,6 +882,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /ideas:
+    post:
+      operationId: generateIdeas
+      description: Suggests post texts for the caller's business. Requires Pro, and
+        publishes nothing.
+      tags:
+      - ideas
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IdeasRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ideas'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /map:
     get:
       operationId: getMap
@@ -824,6 +1083,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /me/business:
+    get:
+      operationId: getOwnBusiness
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnBusiness'
           description: ''
         default:
           description: Error
@@ -1608,6 +1887,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /regions:
+    get:
+      operationId: listRegions
+      description: Every pair of country and time zone, for a business's `countryCode`
+        and `timeZone`.
+      tags:
+      - regions
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RegionList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
     AddPhotoRequest:
@@ -1640,6 +1939,101 @@ components:
       - notice
       - question
       - recommendation
+    Business:
+      title: Business
+      description: '`differentiator` and `proUntil` are null for everyone but the
+        owner.'
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        logoUrl:
+          anyOf:
+          - type: string
+          - type: 'null'
+        address:
+          type: string
+        lat:
+          type: number
+        lng:
+          type: number
+        countryCode:
+          type: string
+        timeZone:
+          type: string
+        hours:
+          $ref: '#/components/schemas/OpeningHours'
+        openStatus:
+          description: Null with no hours.
+          anyOf:
+          - $ref: '#/components/schemas/OpenStatus'
+          - type: 'null'
+        whatsapp:
+          anyOf:
+          - type: string
+          - type: 'null'
+        phone:
+          anyOf:
+          - type: string
+          - type: 'null'
+        facebook:
+          anyOf:
+          - type: string
+          - type: 'null'
+        instagram:
+          anyOf:
+          - type: string
+          - type: 'null'
+        tiktok:
+          anyOf:
+          - type: string
+          - type: 'null'
+        website:
+          anyOf:
+          - type: string
+          - type: 'null'
+        heartsCount:
+          type: integer
+        hasHeart:
+          type: boolean
+        isOwner:
+          type: boolean
+        isHidden:
+          type: boolean
+        differentiator:
+          anyOf:
+          - type: string
+          - type: 'null'
+        proUntil:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - id
+      - name
+      - logoUrl
+      - address
+      - lat
+      - lng
+      - countryCode
+      - timeZone
+      - hours
+      - openStatus
+      - whatsapp
+      - phone
+      - facebook
+      - instagram
+      - tiktok
+      - website
+      - heartsCount
+      - hasHeart
+      - isOwner
+      - isHidden
+      - differentiator
+      - proUntil
     BusinessSummary:
       title: BusinessSummary
       type: object
@@ -1764,6 +2158,79 @@ components:
       - privacyUrl
       - contactEmail
       - limits
+    CreateBusinessRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        address:
+          type: string
+          minLength: 1
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        countryCode:
+          type: string
+          minLength: 1
+          description: ISO 3166-1 alpha-2.
+          maxLength: 2
+        timeZone:
+          type: string
+          minLength: 1
+        hours:
+          $ref: '#/components/schemas/OpeningHoursRequest'
+        whatsapp:
+          type:
+          - string
+          - 'null'
+          maxLength: 1000
+        phone:
+          type:
+          - string
+          - 'null'
+          maxLength: 1000
+        facebook:
+          type:
+          - string
+          - 'null'
+          maxLength: 1000
+        instagram:
+          type:
+          - string
+          - 'null'
+          maxLength: 1000
+        tiktok:
+          type:
+          - string
+          - 'null'
+          maxLength: 1000
+        website:
+          type:
+          - string
+          - 'null'
+          maxLength: 1000
+        differentiator:
+          type:
+          - string
+          - 'null'
+          maxLength: 500
+      required:
+      - address
+      - countryCode
+      - lat
+      - lng
+      - name
+      - timeZone
     CreateCircleRequest:
       type: object
       properties:
@@ -1978,6 +2445,25 @@ components:
       - lat
       - lng
       - count
+    Ideas:
+      title: Ideas
+      description: Three texts of 1 to 500 characters.
+      type: object
+      properties:
+        ideas:
+          type: array
+          items:
+            type: string
+      required:
+      - ideas
+    IdeasRequest:
+      type: object
+      properties:
+        draft:
+          type:
+          - string
+          - 'null'
+          maxLength: 500
     InviteCodeRequest:
       type: object
       properties:
@@ -2141,6 +2627,138 @@ components:
       - defaultLocMode
       - isSuspended
       - createdAt
+    OpenStatus:
+      title: OpenStatus
+      description: '`changesAt` is the next closing or opening, and null for a business
+        that never closes.'
+      type: object
+      properties:
+        isOpen:
+          type: boolean
+        changesAt:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - isOpen
+      - changesAt
+    OpeningHours:
+      title: OpeningHours
+      type: object
+      properties:
+        monday:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningInterval'
+        tuesday:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningInterval'
+        wednesday:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningInterval'
+        thursday:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningInterval'
+        friday:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningInterval'
+        saturday:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningInterval'
+        sunday:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningInterval'
+      required:
+      - monday
+      - tuesday
+      - wednesday
+      - thursday
+      - friday
+      - saturday
+      - sunday
+    OpeningHoursRequest:
+      type: object
+      description: Replaces the whole week. A missing weekday is closed.
+      properties:
+        monday:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningIntervalRequest'
+          maxItems: 4
+        tuesday:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningIntervalRequest'
+          maxItems: 4
+        wednesday:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningIntervalRequest'
+          maxItems: 4
+        thursday:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningIntervalRequest'
+          maxItems: 4
+        friday:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningIntervalRequest'
+          maxItems: 4
+        saturday:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningIntervalRequest'
+          maxItems: 4
+        sunday:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningIntervalRequest'
+          maxItems: 4
+    OpeningInterval:
+      title: OpeningInterval
+      description: Times are "HH:mm". A `close` at or before `open` is on the next
+        day.
+      type: object
+      properties:
+        open:
+          type: string
+        close:
+          type: string
+      required:
+      - open
+      - close
+    OpeningIntervalRequest:
+      type: object
+      properties:
+        open:
+          type: string
+          minLength: 1
+          pattern: ^(([01]?[0-9]|2[0-3]):[0-5][0-9]|24:00)$
+        close:
+          type: string
+          minLength: 1
+          pattern: ^(([01]?[0-9]|2[0-3]):[0-5][0-9]|24:00)$
+      required:
+      - close
+      - open
+    OwnBusiness:
+      title: OwnBusiness
+      description: '`business` is null until the caller creates one.'
+      type: object
+      properties:
+        business:
+          anyOf:
+          - $ref: '#/components/schemas/Business'
+          - type: 'null'
+      required:
+      - business
     Photo:
       title: Photo
       type: object
@@ -2488,6 +3106,33 @@ components:
           minLength: 1
       required:
       - refreshToken
+    Region:
+      title: Region
+      type: object
+      properties:
+        countryCode:
+          type: string
+        countryName:
+          type: string
+        callingCode:
+          type: integer
+        timeZone:
+          type: string
+      required:
+      - countryCode
+      - countryName
+      - callingCode
+      - timeZone
+    RegionList:
+      title: RegionList
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Region'
+      required:
+      - results
     Role:
       title: Role
       enum:
@@ -2588,6 +3233,72 @@ components:
           format: uuid
       required:
       - userId
+    UpdateBusinessRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        address:
+          type: string
+          minLength: 1
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        countryCode:
+          type: string
+          minLength: 1
+          description: ISO 3166-1 alpha-2.
+          maxLength: 2
+        timeZone:
+          type: string
+          minLength: 1
+        hours:
+          $ref: '#/components/schemas/OpeningHoursRequest'
+        whatsapp:
+          type:
+          - string
+          - 'null'
+          maxLength: 1000
+        phone:
+          type:
+          - string
+          - 'null'
+          maxLength: 1000
+        facebook:
+          type:
+          - string
+          - 'null'
+          maxLength: 1000
+        instagram:
+          type:
+          - string
+          - 'null'
+          maxLength: 1000
+        tiktok:
+          type:
+          - string
+          - 'null'
+          maxLength: 1000
+        website:
+          type:
+          - string
+          - 'null'
+          maxLength: 1000
+        differentiator:
+          type:
+          - string
+          - 'null'
+          maxLength: 500
     UpdateCircleRequest:
       type: object
       properties:
@@ -2699,6 +3410,14 @@ components:
         event:
           $ref: '#/components/schemas/UpdateEventRequest'
     UploadAvatarRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+    UploadLogoRequest:
       type: object
       properties:
         file:

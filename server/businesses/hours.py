@@ -1,8 +1,8 @@
 """Opening hours: wall-clock intervals per weekday, in the business's time zone."""
 
 from collections.abc import Iterable, Iterator
-from itertools import pairwise
 from datetime import UTC, date, datetime, time, timedelta
+from itertools import pairwise
 from typing import NamedTuple, TypedDict
 from zoneinfo import ZoneInfo
 

@@ -1,5 +1,6 @@
 from http import HTTPStatus
 
+from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -18,6 +19,7 @@ class SubscriptionSerializer(RequestSerializer):
 class SubscriptionView(APIView):
     """Stands in for a store's verified receipt: it trusts the billing fake in dev/fakes."""
 
+    @extend_schema(exclude=True)
     def put(self, request: Request) -> Response:
         expires_at = SubscriptionSerializer.parse(request.data)["expires_at"]
         if not Business.objects.filter(owner=get_member(request)).update(pro_until=expires_at):

@@ -1,5 +1,6 @@
 import json
 
+from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -17,6 +18,7 @@ DEFAULT_TOPIC = "Something new on the counter"
 class ChatCompletionsView(PublicView):
     """Speaks the chat-completions protocol. It is not a model: it fills three fixed templates."""
 
+    @extend_schema(exclude=True)
     def post(self, request: Request) -> Response:
         facts = json.loads(request.data["messages"][-1]["content"])
         topic = facts["draft"].rstrip(".!") or DEFAULT_TOPIC

@@ -37,6 +37,8 @@ GOOGLE_CERTS_URL = f"{LOOPBACK_URL}/dev/openid/certs"
 GOOGLE_ISSUERS = ["https://openid.hereabouts.test"]
 APP_REDIRECT_URI_PATTERNS = [r"hereabouts://auth", rf"{PREVIEW_ORIGIN_PATTERN}/[\w/.-]*"]
 
+IDEAS_API_URL = env.str("IDEAS_API_URL", default=f"{LOOPBACK_URL}/dev/ideas/v1/chat/completions")
+
 TERMS_URL = "https://hereabouts.example/terms"
 PRIVACY_URL = "https://hereabouts.example/privacy"
 CONTACT_EMAIL = "hello@hereabouts.example"

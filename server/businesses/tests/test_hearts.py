@@ -1,6 +1,5 @@
 import pytest
 
-from accounts.signals import account_deleting
 from businesses.tests.factories import BusinessFactory
 
 

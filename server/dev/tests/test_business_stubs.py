@@ -1,5 +1,3 @@
-import json
-
 from businesses.ideas.prompt import build_messages, parse_ideas
 from businesses.tests.factories import BusinessFactory
 
