@@ -21,6 +21,8 @@ const EXPECTED_IOS_USAGE_KEYS = [
   'NSCalendarsUsageDescription',
   'NSCalendarsWriteOnlyAccessUsageDescription',
   'NSCameraUsageDescription',
+  // Added by expo-dev-client, which strips it from a release build.
+  'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
@@ -62,23 +64,38 @@ function compareLists(label: string, actual: string[], expected: string[]): stri
 }
 
 function checkPermissions(): string[] {
-  const output = execFileSync('expo', ['config', '--type', 'introspect', '--json'], { encoding: 'utf8' });
+  const output = execFileSync('expo', ['config', '--type', 'introspect', '--json'], {
+    encoding: 'utf8',
+  });
   const { ios, android } = (JSON.parse(output) as IntrospectedConfig)._internal.modResults;
   const androidPermissions = android.manifest.manifest['uses-permission']
     .filter(({ $: attributes }) => attributes['tools:node'] !== 'remove')
-    .map(({ $: attributes }) => String(attributes['android:name']).replace('android.permission.', ''));
+    .map(({ $: attributes }) =>
+      String(attributes['android:name']).replace('android.permission.', ''),
+    );
   const iosUsageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
   return [
     ...compareLists('Android permissions', androidPermissions, EXPECTED_ANDROID_PERMISSIONS),
     ...compareLists('iOS permissions', iosUsageKeys, EXPECTED_IOS_USAGE_KEYS),
-    ...compareLists('iOS background modes', (ios.infoPlist.UIBackgroundModes ?? []) as string[], []),
+    ...compareLists(
+      'iOS background modes',
+      (ios.infoPlist.UIBackgroundModes ?? []) as string[],
+      [],
+    ),
   ];
 }
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'hereabouts-export-'));
 // React Native ships no Hermes compiler for Linux on Arm.
-const bytecodeOptions = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-runCommand('expo', ['export', '--source-maps', ...bytecodeOptions, '--output-dir', outputDirectory]);
+const bytecodeOptions =
+  process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+runCommand('expo', [
+  'export',
+  '--source-maps',
+  ...bytecodeOptions,
+  '--output-dir',
+  outputDirectory,
+]);
 
 const failures = [
   ...checkBundle('ios', outputDirectory),

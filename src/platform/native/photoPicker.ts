@@ -3,6 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
+import { onSignOut } from '@/core/session';
+
 import type { LocalPhoto, PhotoPicker } from '../adapters';
 import { getPhotoScale, PHOTO_JPEG_QUALITY } from '../photoLimits';
 
@@ -12,6 +14,8 @@ function getPhotoDirectory(): Directory {
   directory.create({ idempotent: true });
   return directory;
 }
+
+onSignOut(() => getPhotoDirectory().delete());
 
 /** iOS moves the app's container on an update, so only the file name of a stored URI is stable. */
 function getStoredFile(photo: LocalPhoto): File {
