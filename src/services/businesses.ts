@@ -41,7 +41,10 @@ export async function createBusiness(values: BusinessValues): Promise<Business> 
   return (await apiClient.post<Business>('/businesses', values)).data;
 }
 
-export async function updateBusiness(businessId: string, values: BusinessValues): Promise<Business> {
+export async function updateBusiness(
+  businessId: string,
+  values: BusinessValues,
+): Promise<Business> {
   return (await apiClient.patch<Business>(`/businesses/${businessId}`, values)).data;
 }
 

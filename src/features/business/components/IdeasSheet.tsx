@@ -6,7 +6,15 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { AppText, Button, Notice, Sheet, Skeleton, SkeletonBlock, Touchable } from '@/components/ui';
+import {
+  AppText,
+  Button,
+  Notice,
+  Sheet,
+  Skeleton,
+  SkeletonBlock,
+  Touchable,
+} from '@/components/ui';
 import { createThemedStyles, radii, spacing } from '@/core/theme';
 import { describeError } from '@/i18n';
 import { generateIdeas } from '@/services/businesses';

@@ -38,7 +38,10 @@ export function ProLock({ feature, children }: ProLockProps) {
 
   const label = t(`features.${feature}.label`);
   return (
-    <Touchable aria-label={t('lock.label', { feature: label })} onPress={() => void promptUpgrade()}>
+    <Touchable
+      aria-label={t('lock.label', { feature: label })}
+      onPress={() => void promptUpgrade()}
+    >
       <ListRow
         icon={PRO_FEATURE_ICONS[feature]}
         label={label}
