@@ -1,11 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { MapTabScreen } from '@/features/map';
+import { NearbyScreen } from '@/features/nearby';
+
 import { TabBar } from './TabBar';
 
 export const TabNavigator = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false },
   screens: {
-    Map: () => null,
+    Map: { screen: MapTabScreen, linking: '' },
+    Nearby: { screen: NearbyScreen, linking: 'nearby' },
   },
 });

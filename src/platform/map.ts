@@ -39,6 +39,8 @@ export interface SurfaceMarkerProps {
   /** The phone rasterises `children` at `width` × `height` points and clips any overflow. */
   width: number;
   height: number;
+  /** Fraction of `width` that lies on `point`. Defaults to 0.5. */
+  anchorX?: number;
   /** Fraction of `height` that lies on `point`: 0.5 (the default) centres it, 1 stands on it. */
   anchorY?: number;
   zIndex?: number;

@@ -7,7 +7,7 @@ export const MAX_CAMERA_ZOOM = 19;
 export const CAMERA_ANIMATION_MS = 300;
 export const ZERO_PADDING: SurfacePadding = { top: 0, right: 0, bottom: 0, left: 0 };
 
-const TILE_SIZE_POINTS = 256;
+export const TILE_SIZE_POINTS = 256;
 const EQUATOR_LENGTH_METERS = 40_075_016.686;
 const MAX_MERCATOR_LATITUDE = 85.051;
 const CIRCLE_SEGMENT_COUNT = 96;
@@ -49,7 +49,7 @@ export function getWrappedDeltaX(fromX: number, toX: number): number {
   return deltaX - Math.round(deltaX);
 }
 
-function getWorldLengthMeters(latitude: number): number {
+export function getWorldLengthMeters(latitude: number): number {
   return EQUATOR_LENGTH_METERS * Math.cos((latitude * Math.PI) / 180);
 }
 

@@ -25,6 +25,7 @@ export function BrowserMapMarker({
   point: { lat, lng },
   width,
   height,
+  anchorX = 0.5,
   anchorY = 0.5,
   zIndex = 0,
   accessibilityLabel,
@@ -36,7 +37,10 @@ export function BrowserMapMarker({
 
   useLayoutEffect(() => {
     if (!map) return;
-    const marker = new Marker({ element, offset: [0, (0.5 - anchorY) * height] })
+    const marker = new Marker({
+      element,
+      offset: [(0.5 - anchorX) * width, (0.5 - anchorY) * height],
+    })
       .setLngLat({ lat, lng })
       .addTo(map);
     // MapLibre labels every marker as a button named "Map marker".
@@ -44,7 +48,7 @@ export function BrowserMapMarker({
     element.removeAttribute('aria-label');
     element.style.setProperty('z-index', String(zIndex));
     return () => void marker.remove();
-  }, [map, element, lat, lng, anchorY, height, zIndex]);
+  }, [map, element, lat, lng, anchorX, anchorY, width, height, zIndex]);
 
   const handleClick = ({ currentTarget }: MouseEvent) => {
     const { x, y } = currentTarget.getBoundingClientRect();

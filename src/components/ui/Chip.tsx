@@ -22,6 +22,8 @@ interface ChipProps {
   iconColor?: ColorToken;
   /** Omit for a chip that acts as a plain button. */
   selected?: boolean;
+  /** Makes the chip a toggle that is usually on: it looks plain when on, and muted when off. */
+  checked?: boolean;
   role?: 'radio' | 'checkbox';
   /** Floats over the map. */
   elevated?: boolean;
@@ -33,23 +35,33 @@ export function Chip({
   icon,
   iconColor = 'text',
   selected,
+  checked,
   role = 'radio',
   elevated,
 }: ChipProps) {
   const styles = useStyles();
+  const selectionRole = selected === undefined ? 'button' : role;
+  const labelColor = checked === false ? 'textMuted' : 'text';
   return (
     <Touchable
-      role={selected === undefined ? 'button' : role}
+      role={checked === undefined ? selectionRole : 'checkbox'}
       aria-label={label}
-      aria-checked={selected}
+      aria-checked={checked ?? selected}
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.pill, elevated && styles.elevated, selected && styles.selected]}>
+      <View
+        style={[
+          styles.pill,
+          elevated && styles.elevated,
+          selected && styles.selected,
+          checked === false && styles.unchecked,
+        ]}
+      >
         {icon && (
           <Icon icon={icon} size={iconSizes.medium} color={selected ? 'textInverse' : iconColor} />
         )}
-        <AppText variant="metaStrong" color={selected ? 'textInverse' : 'text'}>
+        <AppText variant="metaStrong" color={selected ? 'textInverse' : labelColor}>
           {label}
         </AppText>
       </View>
@@ -96,6 +108,12 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderColor: colors.surfaceElevated,
     backgroundColor: colors.surfaceElevated,
     boxShadow: shadows.card,
+  },
+  unchecked: {
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surfaceMuted,
+    boxShadow: 'none',
   },
   selected: { borderColor: colors.surfaceInverse, backgroundColor: colors.surfaceInverse },
   scroller: { flexGrow: 0, flexShrink: 0 },

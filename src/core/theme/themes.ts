@@ -99,7 +99,7 @@ export interface AppTheme {
   scheme: 'light' | 'dark';
   colors: Record<ColorToken, string>;
   /** Values for the `boxShadow` style. */
-  shadows: { card: string; floating: string; accent: string };
+  shadows: { card: string; floating: string; marker: string; accent: string };
 }
 
 export const appThemes: Record<AppTheme['scheme'], AppTheme> = {
@@ -109,6 +109,7 @@ export const appThemes: Record<AppTheme['scheme'], AppTheme> = {
     shadows: {
       card: '0 1px 3px rgba(15, 23, 42, 0.08)',
       floating: '0 2px 10px rgba(15, 23, 42, 0.16)',
+      marker: '0 2px 5px rgba(15, 23, 42, 0.24)',
       accent: '0 4px 14px rgba(225, 29, 72, 0.35)',
     },
   },
@@ -118,6 +119,7 @@ export const appThemes: Record<AppTheme['scheme'], AppTheme> = {
     shadows: {
       card: '0 1px 3px rgba(0, 0, 0, 0.3)',
       floating: '0 2px 10px rgba(0, 0, 0, 0.45)',
+      marker: '0 2px 5px rgba(0, 0, 0, 0.5)',
       accent: '0 4px 14px rgba(225, 29, 72, 0.35)',
     },
   },

@@ -16,6 +16,7 @@ export function NativeMapMarker({
   point,
   width,
   height,
+  anchorX = 0.5,
   anchorY = 0.5,
   zIndex = 0,
   accessibilityLabel,
@@ -34,14 +35,14 @@ export function NativeMapMarker({
   const handlePress = async () => {
     const anchor = await getWindowPoint(point);
     if (anchor)
-      onPress?.({ x: anchor.x - width / 2, y: anchor.y - height * anchorY, width, height });
+      onPress?.({ x: anchor.x - width * anchorX, y: anchor.y - height * anchorY, width, height });
   };
 
   return (
     <Marker
       ref={markerRef}
       coordinate={convertToLatLng(point)}
-      anchor={{ x: 0.5, y: anchorY }}
+      anchor={{ x: anchorX, y: anchorY }}
       zIndex={zIndex}
       tracksViewChanges={false}
       tappable={!!onPress}

@@ -1,0 +1,56 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, Icon } from '@/components/ui';
+import type { GeoPoint } from '@/core/geo';
+import { createThemedStyles, iconSizes, radii } from '@/core/theme';
+import type { SurfaceMarkerProps } from '@/platform';
+
+import { BUBBLE_HEIGHT, GLYPH_SIZE } from '../layout/markerMetrics';
+import { MarkerBubble } from './MarkerBubble';
+
+const MAX_SHOWN_COUNT = 999;
+
+interface GroupMarkerProps extends Pick<SurfaceMarkerProps, 'zIndex' | 'onPress'> {
+  point: GeoPoint;
+  count: number;
+  hasUrgentAlert: boolean;
+}
+
+/** Posts that share a point, or that are too close to draw apart. */
+export function GroupMarker({ count, hasUrgentAlert, ...markerProps }: GroupMarkerProps) {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  return (
+    <MarkerBubble
+      {...markerProps}
+      accessibilityLabel={t('marker.group', { count })}
+      maxWidth={BUBBLE_HEIGHT}
+      tail="center"
+      fill={hasUrgentAlert ? 'alertUrgent' : 'surfaceElevated'}
+      isSquare={hasUrgentAlert}
+    >
+      <View style={[styles.content, !hasUrgentAlert && styles.disc]}>
+        {hasUrgentAlert && <Icon icon={TriangleAlert} size={iconSizes.small} color="onSolid" />}
+        <AppText
+          variant={count < 100 && !hasUrgentAlert ? 'bodyStrong' : 'captionStrong'}
+          color={hasUrgentAlert ? 'onSolid' : 'textInverse'}
+          allowFontScaling={false}
+        >
+          {Math.min(count, MAX_SHOWN_COUNT)}
+        </AppText>
+      </View>
+    </MarkerBubble>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: {
+    width: GLYPH_SIZE,
+    height: GLYPH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disc: { borderRadius: radii.full, backgroundColor: colors.surfaceInverse },
+}));

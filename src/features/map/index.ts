@@ -1,0 +1,12 @@
+export { LayerChips } from './components/LayerChips';
+export { NEW_POST_BUTTON_SIZE, NewPostButton } from './components/NewPostButton';
+export { PostMap } from './components/PostMap';
+export { RadiusControl } from './components/RadiusControl';
+export { TimeFilterChips } from './components/TimeFilterChips';
+export { useAreaSearch } from './hooks/useAreaSearch';
+export { useCreatePost } from './hooks/useCreatePost';
+export { useEmptyAreaState } from './hooks/useEmptyAreaState';
+export { useAreaPostCount } from './hooks/useMapContent';
+export { formatRadius, METERS_PER_KILOMETER } from './radius';
+export { MapTabScreen } from './screens/MapTabScreen';
+export { POST_LAYERS, usePostFilterStore } from './stores/filterStore';

@@ -1,0 +1,82 @@
+import type { MapMarker } from '@/services/map';
+
+/** Sizes are in points. The phone rasterises markers, so each size is known before rendering. */
+export const BUBBLE_HEIGHT = 42;
+export const GLYPH_SIZE = 32;
+export const GLYPH_INSET = (BUBBLE_HEIGHT - GLYPH_SIZE) / 2;
+export const LABEL_GAP = 6;
+export const LABEL_END_PADDING = 12;
+export const TAIL_HEIGHT = 7;
+
+const MAX_LINE_WIDTH = 112;
+const SINGLE_LINE_WIDTH = 100;
+/** Covers the difference between the estimate and the device's font. */
+const WIDTH_TOLERANCE_RATIO = 1.1;
+
+const HEAT_SPOT_TIERS = [
+  { minimumCount: 100, diameter: 66 },
+  { minimumCount: 50, diameter: 58 },
+  { minimumCount: 10, diameter: 50 },
+];
+const SMALLEST_HEAT_SPOT_DIAMETER = 42;
+
+export function getHeatSpotDiameter(count: number): number {
+  return (
+    HEAT_SPOT_TIERS.find((tier) => count >= tier.minimumCount)?.diameter ??
+    SMALLEST_HEAT_SPOT_DIAMETER
+  );
+}
+
+export interface MarkerLabel {
+  /** One or two lines. The renderer truncates the last one. */
+  lines: string[];
+  bubbleWidth: number;
+}
+
+/** The approximate advance of `character` in the 12-point semibold system font. */
+function estimateCharacterWidth(character: string): number {
+  if (" .,:;'!iIjlftr".includes(character)) return 3.9;
+  if ('mwMW'.includes(character)) return 10.8;
+  if (character >= '\u2e80') return 14;
+  return character >= 'a' && character <= 'z' ? 7.1 : 8.2;
+}
+
+function estimateTextWidth(text: string): number {
+  let width = 0;
+  for (const character of text) width += estimateCharacterWidth(character);
+  return width;
+}
+
+/** Breaks at the space that best balances the two lines, or inside a word that fills a line. */
+function breakIntoLines(text: string): string[] {
+  const totalWidth = estimateTextWidth(text);
+  if (totalWidth <= SINGLE_LINE_WIDTH) return [text];
+
+  let [index, width] = [0, 0];
+  let bestBreak = { index: 0, imbalance: Infinity };
+  for (const character of text) {
+    const imbalance = Math.abs(totalWidth - 2 * width);
+    if (character === ' ' && imbalance < bestBreak.imbalance) bestBreak = { index, imbalance };
+    width += estimateCharacterWidth(character);
+    if (width > MAX_LINE_WIDTH) break;
+    index += character.length;
+  }
+  const breakIndex = bestBreak.index || index;
+  return [text.slice(0, breakIndex), text.slice(breakIndex).trim()].filter((line) => line !== '');
+}
+
+const labelsByMarker = new WeakMap<MapMarker, MarkerLabel>();
+
+export function measureLabel(marker: MapMarker): MarkerLabel {
+  const cachedLabel = labelsByMarker.get(marker);
+  if (cachedLabel) return cachedLabel;
+  const lines = breakIntoLines(marker.label.replace(/\s+/g, ' ').trim());
+  const lineWidth = Math.min(MAX_LINE_WIDTH, Math.max(...lines.map(estimateTextWidth)));
+  const textWidth = Math.ceil(lineWidth * WIDTH_TOLERANCE_RATIO);
+  const label = {
+    lines,
+    bubbleWidth: GLYPH_INSET + GLYPH_SIZE + LABEL_GAP + textWidth + LABEL_END_PADDING,
+  };
+  labelsByMarker.set(marker, label);
+  return label;
+}

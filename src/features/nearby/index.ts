@@ -1,0 +1,2 @@
+export { PostList } from './components/PostList';
+export { NearbyScreen } from './screens/NearbyScreen';
