@@ -15,3 +15,15 @@ export const meQuery = queryOptions({
 export async function updateMe(changes: MeChanges): Promise<Me> {
   return (await apiClient.patch<Me>('/me', changes)).data;
 }
+
+export async function uploadAvatar(form: FormData): Promise<Me> {
+  return (await apiClient.put<Me>('/me/avatar', form)).data;
+}
+
+export async function removeAvatar(): Promise<Me> {
+  return (await apiClient.delete<Me>('/me/avatar')).data;
+}
+
+export async function deleteMe(): Promise<void> {
+  await apiClient.delete('/me');
+}

@@ -1,0 +1,99 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildMe } from '@test/builders/account';
+import { getRequestBodies, mockApi } from '@test/mockApi';
+import { renderScreen } from '@test/renderScreen';
+
+import { ProfileEditorScreen } from './ProfileEditorScreen';
+
+const AVATAR_URL = 'https://api.hereabouts.test/api/v1/avatars/1.jpg';
+
+async function renderProfile(viewer = buildMe()) {
+  const view = await renderScreen(ProfileEditorScreen, { viewer });
+  await screen.findByLabelText('Display name');
+  return view;
+}
+
+const typeName = (name: string) =>
+  fireEvent.changeText(screen.getByLabelText('Display name'), name);
+
+const pressButton = async (name: string) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+
+it('saves the trimmed name', async () => {
+  mockApi.onPatch('/me').reply(200, buildMe({ displayName: 'Mara K' }));
+  await renderProfile();
+
+  typeName('  Mara K ');
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(getRequestBodies('patch', '/me')).toEqual([{ displayName: 'Mara K' }]),
+  );
+});
+
+it.each([
+  ['   ', "This can't be empty."],
+  ['😀'.repeat(51), 'This is too long.'],
+])('rejects the name %p', async (name, expectedMessage) => {
+  await renderProfile();
+
+  typeName(name);
+  await pressButton('Save');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('keeps the typed name when saving fails', async () => {
+  mockApi.onPatch('/me').timeout();
+  await renderProfile();
+
+  typeName('Mara K');
+  await pressButton('Save');
+
+  await screen.findByText(/That took too long/);
+  expect(screen.getByDisplayValue('Mara K')).toBeOnTheScreen();
+});
+
+it('asks before discarding an unsaved name', async () => {
+  await renderProfile();
+
+  typeName('Mara K');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled());
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your new name?')).toBeOnTheScreen();
+});
+
+it('uploads a photo from the library', async () => {
+  await renderProfile();
+  const updatedViewer = buildMe({ avatarUrl: AVATAR_URL });
+  mockApi.onPut('/me/avatar').reply(200, updatedViewer);
+  mockApi.onGet('/me').reply(200, updatedViewer);
+
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
+
+  expect(await screen.findByRole('button', { name: 'Change photo' })).toBeOnTheScreen();
+});
+
+it('removes the photo', async () => {
+  await renderProfile(buildMe({ avatarUrl: AVATAR_URL }));
+  mockApi.onDelete('/me/avatar').reply(200, buildMe());
+  mockApi.onGet('/me').reply(200, buildMe());
+
+  await pressButton('Change photo');
+  await pressButton('Remove photo');
+
+  expect(await screen.findByRole('button', { name: 'Add photo' })).toBeOnTheScreen();
+});
+
+it('offers Open Settings when the camera is denied', async () => {
+  const { adapters } = await renderProfile();
+  adapters.photoPicker.pickPhotos.mockResolvedValue({ status: 'denied' });
+
+  await pressButton('Add photo');
+  await pressButton('Take a photo');
+
+  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
