@@ -51,6 +51,7 @@ async function startDevelopment(includesApp: boolean): Promise<void> {
 
   runManage(['create_database']);
   runManage(['migrate', '--verbosity', '0']);
+  runManage(['seed_demo']);
 
   console.log(`API:     http://localhost:${API_PORT}/api/v1`);
   if (includesApp) console.log(`Preview: http://localhost:${PREVIEW_PORT}`);

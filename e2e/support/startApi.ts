@@ -26,6 +26,7 @@ if (!process.env.E2E_KEEP_DATABASE) {
   rmSync(env.MEDIA_ROOT, { recursive: true, force: true });
   runManage(['create_database', '--recreate'], env);
   runManage(['migrate', '--verbosity', '0'], env);
+  runManage(['seed_demo'], env);
 }
 
 runPython(
