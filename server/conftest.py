@@ -2,12 +2,14 @@ from datetime import UTC, datetime
 
 import pytest
 import time_machine
+from channels.layers import get_channel_layer
 from django.core.cache import cache
 from hypothesis import settings as hypothesis_settings
 from rest_framework.test import APIClient
 
 from accounts.tests.clients import create_client
 from accounts.tests.factories import UserFactory
+from chat.tests.sockets import SocketClient
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -44,3 +46,20 @@ def guest_client(db):
 @pytest.fixture
 def member_client(member):
     return create_client(member)
+
+
+@pytest.fixture
+async def connect_socket(transactional_db):
+    """`await connect_socket(user)` opens a socket to the real consumer, or a guest's for None."""
+    sockets = []
+
+    async def connect(user=None, **options):
+        socket = SocketClient(user, **options)
+        sockets.append(socket)
+        await socket.connect()
+        return socket
+
+    yield connect
+    for socket in sockets:
+        await socket.disconnect()
+    await get_channel_layer().flush()

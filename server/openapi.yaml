@@ -1110,6 +1110,126 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /me/notification-preferences:
+    get:
+      operationId: getNotificationPreferences
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPreferences'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateNotificationPreferences
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateNotificationPreferencesRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPreferences'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /me/notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 256
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InboxEntryPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /me/notifications/read:
+    post:
+      operationId: markNotificationsRead
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkNotificationsReadRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /me/notifications/unread-count:
+    get:
+      operationId: getUnreadNotificationCount
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /me/posts:
     get:
       operationId: listOwnPosts
@@ -1907,6 +2027,241 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /threads:
+    get:
+      operationId: listDirectThreads
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 256
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      tags:
+      - threads
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DirectThreadPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: openDirectThread
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpenDirectThreadRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThreadDetail'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThreadDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /threads/{threadId}:
+    get:
+      operationId: getThread
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThreadDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /threads/{threadId}/accept:
+    post:
+      operationId: acceptThreadRequest
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThreadDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /threads/{threadId}/decline:
+    post:
+      operationId: declineThreadRequest
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThreadDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /threads/{threadId}/messages:
+    get:
+      operationId: listMessages
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 256
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThreadMessagePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /threads/{threadId}/read:
+    post:
+      operationId: markThreadRead
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkThreadReadRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /threads/unread-count:
+    get:
+      operationId: getUnreadMessageCount
+      tags:
+      - threads
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
     AddPhotoRequest:
@@ -1932,6 +2287,39 @@ components:
       - lost_item
       - lost_pet
       - traffic
+    AreaChangedFrame:
+      title: AreaChangedFrame
+      type: object
+      properties:
+        type:
+          enum:
+          - area:changed
+      required:
+      - type
+    AreaSubscribeFrame:
+      title: AreaSubscribeFrame
+      type: object
+      properties:
+        type:
+          enum:
+          - area:subscribe
+        lat:
+          type: number
+          minimum: -90
+          maximum: 90
+        lng:
+          type: number
+          minimum: -180
+          maximum: 180
+        radiusKm:
+          type: number
+          minimum: 0.5
+          maximum: 10.0
+      required:
+      - type
+      - lat
+      - lng
+      - radiusKm
     BalloonType:
       title: BalloonType
       enum:
@@ -2387,6 +2775,86 @@ components:
       - lat
       - lng
       - text
+    DirectThread:
+      title: DirectThread
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        state:
+          $ref: '#/components/schemas/ThreadState'
+        peer:
+          $ref: '#/components/schemas/UserSummary'
+        lastMessage:
+          anyOf:
+          - $ref: '#/components/schemas/ThreadMessage'
+          - type: 'null'
+        unreadCount:
+          type: integer
+      required:
+      - id
+      - state
+      - peer
+      - lastMessage
+      - unreadCount
+    DirectThreadPage:
+      title: DirectThreadPage
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DirectThread'
+        nextCursor:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - nextCursor
+    ErrorFrame:
+      title: ErrorFrame
+      description: '`threadId` and `clientMessageId` repeat those of the rejected
+        frame.'
+      type: object
+      properties:
+        type:
+          enum:
+          - error
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          anyOf:
+          - type: object
+            additionalProperties:
+              type: array
+              items:
+                type: string
+          - type: 'null'
+        retryAfterSeconds:
+          anyOf:
+          - type: integer
+          - type: 'null'
+        threadId:
+          anyOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        clientMessageId:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - type
+      - code
+      - message
+      - fields
+      - retryAfterSeconds
+      - threadId
+      - clientMessageId
     ErrorResponse:
       title: ErrorResponse
       type: object
@@ -2464,6 +2932,94 @@ components:
           - string
           - 'null'
           maxLength: 500
+    InboxEntry:
+      title: InboxEntry
+      description: '`postId` and `postTitle` are null once the recipient can no longer
+        open the post.'
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/NotificationType'
+        action:
+          anyOf:
+          - $ref: '#/components/schemas/NotificationAction'
+          - type: 'null'
+        actor:
+          anyOf:
+          - $ref: '#/components/schemas/UserSummary'
+          - type: 'null'
+        postId:
+          anyOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        postTitle:
+          anyOf:
+          - type: string
+          - type: 'null'
+        threadId:
+          anyOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        messageText:
+          anyOf:
+          - type: string
+          - type: 'null'
+        circleId:
+          anyOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        circleName:
+          anyOf:
+          - type: string
+          - type: 'null'
+        eventStartsAt:
+          anyOf:
+          - type: string
+          - type: 'null'
+        reason:
+          anyOf:
+          - type: string
+          - type: 'null'
+        isRead:
+          type: boolean
+        createdAt:
+          type: string
+      required:
+      - id
+      - type
+      - action
+      - actor
+      - postId
+      - postTitle
+      - threadId
+      - messageText
+      - circleId
+      - circleName
+      - eventStartsAt
+      - reason
+      - isRead
+      - createdAt
+    InboxEntryPage:
+      title: InboxEntryPage
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/InboxEntry'
+        nextCursor:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - nextCursor
     InviteCodeRequest:
       type: object
       properties:
@@ -2472,6 +3028,32 @@ components:
           minLength: 1
       required:
       - inviteCode
+    JoinFrame:
+      title: JoinFrame
+      type: object
+      properties:
+        type:
+          enum:
+          - join
+        threadId:
+          type: string
+          format: uuid
+      required:
+      - type
+      - threadId
+    JoinedFrame:
+      title: JoinedFrame
+      type: object
+      properties:
+        type:
+          enum:
+          - joined
+        threadId:
+          type: string
+          format: uuid
+      required:
+      - type
+      - threadId
     Layer:
       title: Layer
       enum:
@@ -2480,6 +3062,19 @@ components:
       - circles
       - events
       - posts
+    LeaveFrame:
+      title: LeaveFrame
+      type: object
+      properties:
+        type:
+          enum:
+          - leave
+        threadId:
+          type: string
+          format: uuid
+      required:
+      - type
+      - threadId
     Limits:
       title: Limits
       type: object
@@ -2573,6 +3168,24 @@ components:
       - cover
       - eventStartsAt
       - businessLogoUrl
+    MarkNotificationsReadRequest:
+      type: object
+      properties:
+        until:
+          type: string
+          format: date-time
+          description: The createdAt of the newest entry that was shown.
+      required:
+      - until
+    MarkThreadReadRequest:
+      type: object
+      properties:
+        sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - sequence
     MarkerCover:
       title: MarkerCover
       type: object
@@ -2627,6 +3240,154 @@ components:
       - defaultLocMode
       - isSuspended
       - createdAt
+    MessageHiddenFrame:
+      title: MessageHiddenFrame
+      type: object
+      properties:
+        type:
+          enum:
+          - message:hidden
+        messageId:
+          type: string
+          format: uuid
+        threadId:
+          type: string
+          format: uuid
+      required:
+      - type
+      - messageId
+      - threadId
+    MessageNewFrame:
+      title: MessageNewFrame
+      type: object
+      properties:
+        type:
+          enum:
+          - message:new
+        message:
+          $ref: '#/components/schemas/ThreadMessage'
+      required:
+      - type
+      - message
+    MessageReportFrame:
+      title: MessageReportFrame
+      type: object
+      properties:
+        type:
+          enum:
+          - message:report
+        messageId:
+          type: string
+          format: uuid
+        reason:
+          type: string
+      required:
+      - type
+      - messageId
+      - reason
+    MessageReportedFrame:
+      title: MessageReportedFrame
+      type: object
+      properties:
+        type:
+          enum:
+          - message:reported
+        messageId:
+          type: string
+          format: uuid
+      required:
+      - type
+      - messageId
+    MessageSendFrame:
+      title: MessageSendFrame
+      type: object
+      properties:
+        type:
+          enum:
+          - message:send
+        threadId:
+          type: string
+          format: uuid
+        clientMessageId:
+          type: string
+          maxLength: 64
+          minLength: 1
+          pattern: ^[ -~]+$
+        text:
+          type: string
+      required:
+      - type
+      - threadId
+      - clientMessageId
+      - text
+    NotificationAction:
+      title: NotificationAction
+      description: What happened, for the types `event_change` and `moderation`.
+      enum:
+      - account_restored
+      - account_suspended
+      - business_hidden
+      - business_restored
+      - event_cancelled
+      - event_rescheduled
+      - message_hidden
+      - message_restored
+      - post_hidden
+      - post_restored
+    NotificationNewFrame:
+      title: NotificationNewFrame
+      type: object
+      properties:
+        type:
+          enum:
+          - notification:new
+      required:
+      - type
+    NotificationPreferences:
+      title: NotificationPreferences
+      description: Whether each type reaches the inbox.
+      type: object
+      properties:
+        reply:
+          type: boolean
+        directMessage:
+          type: boolean
+        sighting:
+          type: boolean
+        alertResolved:
+          type: boolean
+        eventChange:
+          type: boolean
+        circlePost:
+          type: boolean
+        moderation:
+          type: boolean
+      required:
+      - reply
+      - directMessage
+      - sighting
+      - alertResolved
+      - eventChange
+      - circlePost
+      - moderation
+    NotificationType:
+      title: NotificationType
+      enum:
+      - alert_resolved
+      - circle_post
+      - direct_message
+      - event_change
+      - moderation
+      - reply
+      - sighting
+    OpenDirectThreadRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
     OpenStatus:
       title: OpenStatus
       description: '`changesAt` is the next closing or opening, and null for a business
@@ -2786,6 +3547,15 @@ components:
       - height
       - altText
       - isSeen
+    PingFrame:
+      title: PingFrame
+      type: object
+      properties:
+        type:
+          enum:
+          - ping
+      required:
+      - type
     Place:
       title: Place
       description: A place whose `source` is `osm` has to be shown with the OpenStreetMap
@@ -2847,6 +3617,15 @@ components:
       enum:
       - osm
       - sample
+    PongFrame:
+      title: PongFrame
+      type: object
+      properties:
+        type:
+          enum:
+          - pong
+      required:
+      - type
     Post:
       title: Post
       description: A balloon, an alert or an event. Only its owner gets the true point,
@@ -3214,6 +3993,118 @@ components:
       - accessToken
       - refreshToken
       - user
+    ThreadChangedFrame:
+      title: ThreadChangedFrame
+      type: object
+      properties:
+        type:
+          enum:
+          - thread:changed
+        threadId:
+          type: string
+          format: uuid
+      required:
+      - type
+      - threadId
+    ThreadDetail:
+      title: ThreadDetail
+      description: '`postTitle` is set for a post''s thread, whose id is the post''s,
+        and `peer` for a direct one.'
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/ThreadKind'
+        state:
+          $ref: '#/components/schemas/ThreadState'
+        postTitle:
+          anyOf:
+          - type: string
+          - type: 'null'
+        peer:
+          anyOf:
+          - $ref: '#/components/schemas/UserSummary'
+          - type: 'null'
+        writesAnonymously:
+          type: boolean
+      required:
+      - id
+      - kind
+      - state
+      - postTitle
+      - peer
+      - writesAnonymously
+    ThreadKind:
+      title: ThreadKind
+      enum:
+      - direct
+      - post
+    ThreadMessage:
+      title: ThreadMessage
+      description: '`sender` is null for an anonymous author. Only the sender gets
+        `clientMessageId`.'
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        threadId:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+        clientMessageId:
+          anyOf:
+          - type: string
+          - type: 'null'
+        text:
+          type: string
+        createdAt:
+          type: string
+        sender:
+          anyOf:
+          - $ref: '#/components/schemas/UserSummary'
+          - type: 'null'
+        isPostAuthor:
+          type: boolean
+        isOwn:
+          type: boolean
+      required:
+      - id
+      - threadId
+      - sequence
+      - clientMessageId
+      - text
+      - createdAt
+      - sender
+      - isPostAuthor
+      - isOwn
+    ThreadMessagePage:
+      title: ThreadMessagePage
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ThreadMessage'
+        nextCursor:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - nextCursor
+    ThreadState:
+      title: ThreadState
+      description: What the viewer can do in a thread.
+      enum:
+      - closed
+      - open
+      - request_received
+      - request_sent
+      - request_unsent
     TokenPair:
       title: TokenPair
       type: object
@@ -3233,6 +4124,14 @@ components:
           format: uuid
       required:
       - userId
+    UnreadCount:
+      title: UnreadCount
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+      required:
+      - unreadCount
     UpdateBusinessRequest:
       type: object
       properties:
@@ -3372,6 +4271,23 @@ components:
           - exact
           - approx
           type: string
+    UpdateNotificationPreferencesRequest:
+      type: object
+      properties:
+        reply:
+          type: boolean
+        directMessage:
+          type: boolean
+        sighting:
+          type: boolean
+        alertResolved:
+          type: boolean
+        eventChange:
+          type: boolean
+        circlePost:
+          type: boolean
+        moderation:
+          type: boolean
     UpdatePhotoRequest:
       type: object
       properties:

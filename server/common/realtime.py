@@ -21,20 +21,22 @@ def get_user_group(user_id: UUID) -> str:
     return f"user.{user_id}"
 
 
-def publish_frame(group: str, frame: Schema) -> None:
-    """Sends `frame` to the sockets in `group`, through their consumers' `send_frame` handler."""
-    publish_event(group, {"type": "send.frame", "text": msgspec.json.encode(frame).decode()})
+def publish_frame(groups: list[str], frame: Schema) -> None:
+    """Sends `frame` to the sockets in `groups`, through their consumers' `send_frame` handler."""
+    publish_event(groups, {"type": "send.frame", "text": msgspec.json.encode(frame).decode()})
 
 
-def publish_event(group: str, event: dict[str, Any]) -> None:
+def publish_event(groups: list[str], event: dict[str, Any]) -> None:
     """Sends a channel layer event after the commit. While Redis is down, the event is dropped."""
-    transaction.on_commit(partial(async_to_sync(send_to_group), group, event))
+    if groups:
+        transaction.on_commit(partial(async_to_sync(send_to_groups), groups, event))
 
 
-async def send_to_group(group: str, event: dict[str, Any]) -> None:
+async def send_to_groups(groups: list[str], event: dict[str, Any]) -> None:
     channel_layer: Any = get_channel_layer()
     try:
         async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
-            await channel_layer.group_send(group, event)
+            for group in groups:
+                await channel_layer.group_send(group, event)
     except (RedisError, OSError) as error:
         logger.warning("Dropped a %s event: %r", event["type"], error)

@@ -12,6 +12,10 @@ app.autodiscover_tasks()
 
 # Every periodic job is idempotent, so a late or repeated run is harmless.
 app.conf.beat_schedule = {
+    "delete-old-notifications": {
+        "task": "notifications.tasks.delete_old_notifications",
+        "schedule": crontab(minute=41),
+    },
     "delete-expired-credentials": {
         "task": "accounts.tasks.delete_expired_credentials",
         "schedule": crontab(minute=17),

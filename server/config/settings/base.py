@@ -115,7 +115,7 @@ SPECTACULAR_SETTINGS = {
 }
 
 # Dotted paths of msgspec types (or unions of them) that no HTTP operation refers to.
-OPENAPI_EXTRA_SCHEMAS: list[str] = []
+OPENAPI_EXTRA_SCHEMAS = ["chat.frames.ClientFrame", "chat.frames.ServerFrame"]
 
 SIMPLE_JWT = {
     "ACCESS_TOKEN_LIFETIME": timedelta(minutes=env.int("ACCESS_TOKEN_MINUTES", default=30)),
@@ -142,6 +142,7 @@ IDEAS_MODEL = env.str("IDEAS_MODEL", default="")
 
 POSTS_PER_HOUR = env.int("POSTS_PER_HOUR", default=10)
 MESSAGES_PER_MINUTE = env.int("MESSAGES_PER_MINUTE", default=60)
+SOCKET_FRAMES_PER_MINUTE = env.int("SOCKET_FRAMES_PER_MINUTE", default=600)
 CIRCLE_JOINS_PER_MINUTE = env.int("CIRCLE_JOINS_PER_MINUTE", default=10)
 IDEAS_PER_HOUR = env.int("IDEAS_PER_HOUR", default=30)
 MAX_CIRCLE_MEMBERS = env.int("MAX_CIRCLE_MEMBERS", default=1000)

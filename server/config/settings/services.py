@@ -42,6 +42,7 @@ def build_caches(redis_url: str) -> dict[str, Any]:
 def build_channel_layers(redis_url: str) -> dict[str, Any]:
     # An idle consumer blocks on a read, so a socket_timeout would disconnect it.
     host = {"address": redis_url, **REDIS_TIMEOUT_OPTIONS, "socket_timeout": None}
-    return {
-        "default": {"BACKEND": "channels_redis.core.RedisChannelLayer", "CONFIG": {"hosts": [host]}}
-    }
+    # Pub/sub sends an event once for each process, and subscribes again after Redis restarts. The
+    # default layer stores its groups in Redis, where a restart loses them without notice.
+    backend = "channels_redis.pubsub.RedisPubSubChannelLayer"
+    return {"default": {"BACKEND": backend, "CONFIG": {"hosts": [host]}}}

@@ -55,7 +55,7 @@ def resolve_alert(*, author: User, post_id: UUID) -> None:
     post = lock_own_post(author, post_id)
     if post.resolved_at is None:
         _require_open_alert(post, now)
-        _mark_resolved(post, now)
+        _mark_resolved(post, now, by_author=True)
 
 
 @transaction.atomic
@@ -107,13 +107,13 @@ def _apply_votes(post: Post, now: datetime) -> None:
     Post.objects.filter(id=post.id).update(**totals)
     gone_count = totals["gone_count"]
     if gone_count >= MIN_GONE_VOTES_TO_RESOLVE and gone_count > totals["seen_count"]:
-        _mark_resolved(post, now)
+        _mark_resolved(post, now, by_author=False)
 
 
-def _mark_resolved(post: Post, now: datetime) -> None:
+def _mark_resolved(post: Post, now: datetime, *, by_author: bool) -> None:
     post.status = PostStatus.RESOLVED
     post.resolved_at = now
     post.expires_at = now + timedelta(hours=RESOLVED_ALERT_LIFETIME_HOURS)
     post.save(update_fields=["status", "resolved_at", "expires_at"])
-    alert_resolved.send(Post, post=post)
+    alert_resolved.send(Post, post=post, by_author=by_author)
     announce_change(post)

@@ -1,0 +1,13 @@
+"""Signals for higher apps. Each is sent inside the transaction."""
+
+from django.dispatch import Signal
+
+# Arguments: message, audience. Not sent again for a repeated clientMessageId.
+message_stored = Signal()
+
+# Arguments: message, reporter, reason. A receiver may raise an `ApiError`, which becomes an
+# `error` frame.
+message_reported = Signal()
+
+# Arguments: thread_id, user.
+thread_read = Signal()
