@@ -17,6 +17,9 @@ apiClient.interceptors.response.use(undefined, (error) => {
 export function resetMockApi() {
   mockApi.reset();
   unmockedRequests.length = 0;
+  // The badges are on many screens whose tests are about something else.
+  mockApi.onGet('/threads/unread-count').reply(200, { unreadCount: 0 });
+  mockApi.onGet('/me/notifications/unread-count').reply(200, { unreadCount: 0 });
 }
 
 export function getRequests(method: 'get' | 'post' | 'put' | 'patch' | 'delete', url: string) {

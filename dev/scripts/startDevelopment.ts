@@ -18,7 +18,7 @@ const SERVER_COMMANDS: ConcurrentlyCommandInput[] = [
   {
     name: 'api',
     // Listens on every interface, because a phone connects over the local network.
-    command: `.venv/bin/python -m uvicorn dev.asgi:application --host 0.0.0.0 --port ${API_PORT} --lifespan off --ws-max-size 65536 --reload --timeout-graceful-shutdown 2`,
+    command: `.venv/bin/python -m uvicorn dev.asgi:application --host 0.0.0.0 --port ${API_PORT} --lifespan off --ws-max-size 1048576 --reload --timeout-graceful-shutdown 2`,
     ...serverOptions,
   },
   {

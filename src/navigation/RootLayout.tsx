@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 
 import { ConfirmationHost } from '@/components/ui';
 import { useSessionStore } from '@/core/session';
+import { useRealtimeUpdates } from '@/features/chat';
 
 function useSignInOnExpiry(): void {
   const navigation = useNavigation();
@@ -16,6 +17,7 @@ function useSignInOnExpiry(): void {
 /** Wraps every screen, inside the navigation context: overlays and app-wide behaviour. */
 export function RootLayout({ children }: { children: ReactNode }) {
   useSignInOnExpiry();
+  useRealtimeUpdates();
   return (
     <PortalProvider>
       {children}

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { AppText, CountBadge, Icon, Touchable } from '@/components/ui';
 import type { TabRoutes } from '@/core/routes';
 import { createThemedStyles, iconSizes, spacing } from '@/core/theme';
+import { useUnreadMessageCount } from '@/features/chat';
 
 const TABS = {
   Map: { icon: MapIcon, labelKey: 'tabs.map' },
@@ -20,7 +21,7 @@ const TABS = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const unreadMessageCount = 0;
+  const unreadMessageCount = useUnreadMessageCount();
   return (
     <View
       role="tablist"

@@ -1,1 +1,3 @@
+export { InboxButton } from './components/InboxButton';
+
 export const notificationsScreens = {};
