@@ -5,6 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { ConfirmationHost } from '@/components/ui';
 import { useSessionStore } from '@/core/session';
 import { useRealtimeUpdates } from '@/features/chat';
+import { CoverTransitionHost } from '@/features/posts';
 
 function useSignInOnExpiry(): void {
   const navigation = useNavigation();
@@ -21,6 +22,7 @@ export function RootLayout({ children }: { children: ReactNode }) {
   return (
     <PortalProvider>
       {children}
+      <CoverTransitionHost />
       <ConfirmationHost />
     </PortalProvider>
   );

@@ -32,6 +32,10 @@ export const regionsQuery = queryOptions({
   staleTime: Infinity,
 });
 
+export function hasPro(business: Business | null, now: number): boolean {
+  return !!business?.proUntil && Date.parse(business.proUntil) > now;
+}
+
 export function cacheBusiness(business: Business): void {
   queryClient.setQueryData(businessQuery(business.id).queryKey, business);
   if (business.isOwner) queryClient.setQueryData(ownBusinessQuery.queryKey, business);

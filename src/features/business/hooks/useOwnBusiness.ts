@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useSessionUserId } from '@/core/session';
 import { useNow } from '@/core/useNow';
-import { ownBusinessQuery, type Business } from '@/services/businesses';
+import { hasPro, ownBusinessQuery, type Business } from '@/services/businesses';
 
 interface OwnBusiness {
   /** Null for a guest, for a member with no business, and until `query` has data. */
@@ -16,5 +16,5 @@ export function useOwnBusiness(): OwnBusiness {
   const now = useNow();
   const query = useQuery({ ...ownBusinessQuery, enabled: isMember });
   const business = (isMember && query.data) || null;
-  return { business, isPro: !!business?.proUntil && Date.parse(business.proUntil) > now, query };
+  return { business, isPro: hasPro(business, now), query };
 }
