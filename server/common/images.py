@@ -2,6 +2,7 @@
 
 import io
 import os
+import struct
 from contextlib import suppress
 from typing import IO
 
@@ -31,7 +32,9 @@ def decode_image(file: IO[bytes], *, max_edge_px: int) -> Image.Image:
         # A JPEG then decodes at 1/2, 1/4 or 1/8 scale, which saves most of the time and memory.
         image.draft(None, get_fitted_size(image.size, max_edge_px))
         image = resize_image(convert_to_resizable_mode(image), max_edge_px=max_edge_px)
-        ImageOps.exif_transpose(image, in_place=True)
+        # Damaged EXIF costs the photo its orientation at most.
+        with suppress(SyntaxError, TypeError, struct.error):
+            ImageOps.exif_transpose(image, in_place=True)
         return convert_to_srgb(image)
     except Image.DecompressionBombError as error:
         raise PayloadTooLargeError(f"The image exceeds {MAX_IMAGE_PIXELS} pixels.") from error
