@@ -60,7 +60,7 @@ def get_visible_photo(viewer: User | None, photo_id: UUID) -> Photo:
 
 
 def _build_audience_filter(viewer_id: ViewerId) -> Q:
-    circle_ids = CircleMember.objects.filter(user_id=viewer_id).values("circle_id")
+    circle_ids = CircleMember.objects.filter(Q(user_id=viewer_id)).values("circle_id")
     blocked_user_ids = UserBlock.objects.filter(blocker_id=viewer_id).values("blocked_id")
     blocked_post_ids = PostBlock.objects.filter(blocker_id=viewer_id).values("post_id")
     hidden_business_ids = Business.objects.filter(hidden_at__isnull=False).values("id")

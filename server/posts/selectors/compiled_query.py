@@ -41,7 +41,7 @@ class CompiledQuery(Generic[RowT]):
     def _statement(self) -> tuple[str, tuple[Any, ...]]:
         return self._queryset.query.clone().sql_with_params()
 
-    def fetch_rows(self, **values: object) -> list[RowT]:
+    def fetch_rows(self, **values: Any) -> list[RowT]:
         sql, params = self._statement
         arguments = [values[p.name] if isinstance(p, Parameter) else p for p in params]
         with connection.cursor() as cursor:

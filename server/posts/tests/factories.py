@@ -46,10 +46,12 @@ class PostFactory(factory.django.DjangoModelFactory):
 
 
 class AlertFactory(PostFactory):
+    class Params:
+        lifetime = timedelta(hours=12)
+
     kind = "alert"
     balloon_type = None
     alert_type = "traffic"
-    lifetime = timedelta(hours=12)
 
 
 class EventInfoFactory(factory.django.DjangoModelFactory):

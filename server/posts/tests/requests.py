@@ -42,6 +42,10 @@ def upload_photo(client, post_id, *, idempotency_key=None, **fields):
     return client.post(get_post_url(post_id, "photos"), body, format="multipart", headers=headers)
 
 
+def cast_vote(client, post_id, vote, **fields):
+    return client.post(get_post_url(post_id, "vote"), {"vote": vote, **fields})
+
+
 def fetch_post(client, post_id, **query):
     return _fetch_json(client, get_post_url(post_id), query)
 
