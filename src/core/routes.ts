@@ -20,7 +20,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   SignIn: undefined;
-  Explore: { center?: GeoPoint; name?: string } | undefined;
+  Explore: { center?: GeoPoint; name?: string; isHeatSpot?: boolean } | undefined;
   Compose:
     | {
         draftId?: string;

@@ -33,7 +33,7 @@ interface PostMapProps {
   /** Each new value moves the camera there, at street level. */
   focusPoint?: GeoPoint;
   /** Enables the Explore button of heat spots, and the banner beyond the radius. */
-  onExplore?: (point: GeoPoint) => void;
+  onExplore?: (target: { center: GeoPoint; isHeatSpot?: boolean }) => void;
   onCreatePost?: () => void;
   onRecenter?: () => void;
 }
@@ -138,7 +138,7 @@ export function PostMap({
             icon={Compass}
             tone="elevated"
             message={t('outsideRadius', { radius: formatRadius(radiusKm) })}
-            action={{ label: t('explore'), onPress: () => onExplore(camera.center) }}
+            action={{ label: t('explore'), onPress: () => onExplore({ center: camera.center }) }}
           />
         ) : (
           notice
@@ -156,7 +156,7 @@ export function PostMap({
         <HeatSpotSheet
           count={heatSpot.count}
           distanceMeters={getDistanceMeters(center, heatSpot.point)}
-          onExplore={onExplore && (() => onExplore(heatSpot.point))}
+          onExplore={onExplore && (() => onExplore({ center: heatSpot.point, isHeatSpot: true }))}
           onZoomIn={() => zoomInOn(heatSpot.point)}
           onClose={clearSelection}
         />

@@ -50,7 +50,9 @@ export function useMapCamera({
     center,
     Math.max(MIN_HOME_SPAN_METERS, Math.min(MAX_HOME_SPAN_METERS, radiusMeters)),
   );
-  const [camera, setCamera] = useState(homeCamera);
+  const [camera, setCamera] = useState(
+    focusPoint ? buildCamera(focusPoint, STREET_LEVEL_SPAN_METERS) : homeCamera,
+  );
 
   const showHome = () => surfaceRef.current?.moveCamera(homeCamera);
   const shownAreaRef = useRef({ center, radiusKm });

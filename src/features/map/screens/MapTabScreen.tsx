@@ -26,7 +26,7 @@ export function MapTabScreen({ route }: StaticScreenProps<TabRoutes['Map']>) {
           focusPoint={route.params?.focusPoint}
           header={<MapSearchBar />}
           notice={<LocationNotice />}
-          onExplore={(point) => navigation.navigate('Explore', { center: point })}
+          onExplore={(target) => navigation.navigate('Explore', target)}
           onCreatePost={createPost}
           onRecenter={() => void readPosition()}
         />
