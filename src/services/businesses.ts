@@ -1,14 +1,12 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { apiClient, queryClient } from '@/core/network';
+import { uploadForm, apiClient, queryClient } from '@/core/network';
 
 import type { ApiSchemas } from './types';
 
 export type Business = ApiSchemas['Business'];
 export type BusinessValues = ApiSchemas['CreateBusinessRequest'];
 export type BusinessRegion = ApiSchemas['Region'];
-
-const LOGO_UPLOAD_TIMEOUT_MS = 30_000;
 
 export function businessQuery(businessId: string) {
   return queryOptions({
@@ -53,8 +51,7 @@ export async function updateBusiness(
 }
 
 export async function uploadLogo(businessId: string, form: FormData): Promise<Business> {
-  const options = { timeout: LOGO_UPLOAD_TIMEOUT_MS };
-  return (await apiClient.put<Business>(`/businesses/${businessId}/logo`, form, options)).data;
+  return uploadForm({ method: 'put', url: `/businesses/${businessId}/logo`, form });
 }
 
 export async function removeLogo(businessId: string): Promise<Business> {

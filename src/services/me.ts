@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { apiClient } from '@/core/network';
+import { apiClient, uploadForm } from '@/core/network';
 
 import type { ApiSchemas } from './types';
 
@@ -17,7 +17,7 @@ export async function updateMe(changes: MeChanges): Promise<Me> {
 }
 
 export async function uploadAvatar(form: FormData): Promise<Me> {
-  return (await apiClient.put<Me>('/me/avatar', form)).data;
+  return uploadForm({ method: 'put', url: '/me/avatar', form });
 }
 
 export async function removeAvatar(): Promise<Me> {

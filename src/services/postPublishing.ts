@@ -1,4 +1,4 @@
-import { apiClient, REQUEST_TIMEOUT_MS, RequestError } from '@/core/network';
+import { apiClient, uploadForm } from '@/core/network';
 
 import type { ApiSchemas } from './types';
 
@@ -25,35 +25,13 @@ interface PhotoUploadOptions {
   onProgress: (fraction: number) => void;
 }
 
-/** A slow upload may take any time, so the timeout runs from the last progress event. */
 export async function uploadPostPhoto(
   postId: string,
   form: FormData,
   { idempotencyKey, onProgress }: PhotoUploadOptions,
 ): Promise<void> {
-  const controller = new AbortController();
-  const startStallTimer = () => setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-  let stallTimer = startStallTimer();
-  try {
-    await apiClient.post(`/posts/${postId}/photos`, form, {
-      headers: { 'Idempotency-Key': idempotencyKey },
-      timeout: 0,
-      signal: controller.signal,
-      onUploadProgress: ({ progress = 0 }) => {
-        clearTimeout(stallTimer);
-        stallTimer = startStallTimer();
-        onProgress(progress);
-      },
-    });
-  } catch (error) {
-    if (!controller.signal.aborted) throw error;
-    throw new RequestError({
-      code: 'timeout',
-      message: `The upload made no progress for ${REQUEST_TIMEOUT_MS} ms`,
-    });
-  } finally {
-    clearTimeout(stallTimer);
-  }
+  const headers = { 'Idempotency-Key': idempotencyKey };
+  await uploadForm({ method: 'post', url: `/posts/${postId}/photos`, form, headers, onProgress });
 }
 
 export async function updatePostPhoto(

@@ -4,3 +4,4 @@ export * from './queryClient';
 export { queryPersistOptions } from './queryPersistence';
 export { hasErrorCode, RequestError } from './RequestError';
 export { SocketClient, useSocketState } from './SocketClient';
+export { uploadForm } from './uploadForm';

@@ -10,6 +10,7 @@ import { useOpenOperatorLink, useViewerQuery } from '@/features/auth';
 import type { Me } from '@/services/me';
 
 import { MemberCard } from './AccountCard';
+import { BusinessGroup } from './BusinessGroup';
 import { PostDefaultsGroup } from './PostDefaultsGroup';
 
 export function MemberSettings({ viewer }: { viewer: Me }) {
@@ -43,6 +44,7 @@ export function MemberSettings({ viewer }: { viewer: Me }) {
         <ListRow icon={Ban} label={t('blocked')} onPress={() => navigation.navigate('BlockList')} />
       </RowGroup>
       <PostDefaultsGroup viewer={viewer} />
+      <BusinessGroup />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useSessionStore } from '@/core/session';
 import { buildMe } from '@test/builders/account';
+import { buildOwnBusiness } from '@test/builders/business';
 import { getRequestBodies, mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
 
@@ -21,6 +22,10 @@ async function confirmSignOut() {
   fireEvent.press(screen.getByLabelText('Sign out'));
   await waitFor(() => expect(useSessionStore.getState().status).toBe('guest'));
 }
+
+beforeEach(() => {
+  mockApi.onGet('/me/business').reply(200, { business: null });
+});
 
 it('offers a guest Sign-in and the legal links only', async () => {
   await renderScreen(SettingsScreen);
@@ -42,6 +47,23 @@ it.each([
   fireEvent.press(screen.getByRole('button', { name }));
 
   expect(navigation.getCurrentRoute()?.name).toBe(expectedRoute);
+});
+
+it('offers to activate a business', async () => {
+  const { navigation } = await renderSettings();
+
+  fireEvent.press(await screen.findByRole('button', { name: /Activate business/ }));
+
+  expect(navigation.getCurrentRoute()?.name).toBe('BusinessEditor');
+});
+
+it('offers Pro to a business owner', async () => {
+  mockApi.onGet('/me/business').reply(200, buildOwnBusiness());
+  const { navigation } = await renderSettings();
+
+  fireEvent.press(await screen.findByRole('button', { name: /Business Pro/ }));
+
+  expect(navigation.getCurrentRoute()?.name).toBe('BusinessPro');
 });
 
 it('saves the default location mode', async () => {
