@@ -435,6 +435,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /businesses/{businessId}/report:
+    post:
+      operationId: reportBusiness
+      parameters:
+      - in: path
+        name: businessId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateReportRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /circles:
     get:
       operationId: listCircles
@@ -1090,6 +1119,63 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /me/blocks:
+    get:
+      operationId: listBlocks
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 256
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /me/blocks/{blockId}:
+    delete:
+      operationId: deleteBlock
+      parameters:
+      - in: path
+        name: blockId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /me/business:
     get:
       operationId: getOwnBusiness
@@ -1258,6 +1344,230 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PostPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /messages/{messageId}/block:
+    post:
+      operationId: blockMessageSender
+      description: Blocks a named sender. For an anonymous author, hides only the
+        post and its thread.
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Block'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /messages/{messageId}/report:
+    post:
+      operationId: reportMessage
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateReportRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /moderation/actions:
+    get:
+      operationId: listModerationActions
+      description: The audit log, newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 256
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      tags:
+      - moderation
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuditEntryPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: moderateTarget
+      description: Hides or restores content, or suspends or reinstates its author,
+        without a report.
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ModerateTargetRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /moderation/evidence-photos/{photoId}:
+    get:
+      operationId: getEvidencePhoto
+      parameters:
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /moderation/reports:
+    get:
+      operationId: listReports
+      description: Open reports come oldest first, and resolved ones newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 256
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      - in: query
+        name: state
+        schema:
+          enum:
+          - open
+          - actioned
+          - dismissed
+          type: string
+          default: open
+          minLength: 1
+      tags:
+      - moderation
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /moderation/reports/{reportId}/resolve:
+    post:
+      operationId: resolveReport
+      description: '`hide` and `suspend` close every open report of the target, `dismiss`
+        only this one.'
+      parameters:
+      - in: path
+        name: reportId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResolveReportRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
           description: ''
         default:
           description: Error
@@ -1553,6 +1863,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /posts/{postId}/block:
+    post:
+      operationId: blockPostAuthor
+      description: Blocks a named author. For an anonymous post, hides only the post
+        and its thread.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Block'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /posts/{postId}/duplicate:
     post:
       operationId: duplicatePost
@@ -1794,6 +2133,35 @@ paths:
               schema:
                 $ref: '#/components/schemas/Post'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /posts/{postId}/report:
+    post:
+      operationId: reportPost
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateReportRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -2262,6 +2630,62 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /users/{userId}/block:
+    post:
+      operationId: blockUser
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Block'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /users/{userId}/report:
+    post:
+      operationId: reportUser
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateReportRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
     AddPhotoRequest:
@@ -2320,6 +2744,64 @@ components:
       - lat
       - lng
       - radiusKm
+    AuditEntry:
+      title: AuditEntry
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        action:
+          $ref: '#/components/schemas/ModerationAction'
+        targetType:
+          $ref: '#/components/schemas/TargetType'
+        targetId:
+          anyOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        reportId:
+          anyOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        moderator:
+          anyOf:
+          - $ref: '#/components/schemas/UserSummary'
+          - type: 'null'
+        author:
+          anyOf:
+          - $ref: '#/components/schemas/UserSummary'
+          - type: 'null'
+        reason:
+          type: string
+        createdAt:
+          type: string
+      required:
+      - id
+      - action
+      - targetType
+      - targetId
+      - reportId
+      - moderator
+      - author
+      - reason
+      - createdAt
+    AuditEntryPage:
+      title: AuditEntryPage
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditEntry'
+        nextCursor:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - nextCursor
     BalloonType:
       title: BalloonType
       enum:
@@ -2327,6 +2809,40 @@ components:
       - notice
       - question
       - recommendation
+    Block:
+      title: Block
+      description: '`user` is null for a block through an anonymous post, which hides
+        only that post.'
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        user:
+          anyOf:
+          - $ref: '#/components/schemas/UserSummary'
+          - type: 'null'
+        createdAt:
+          type: string
+      required:
+      - id
+      - user
+      - createdAt
+    BlockPage:
+      title: BlockPage
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Block'
+        nextCursor:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - nextCursor
     Business:
       title: Business
       description: '`differentiator` and `proUntil` are null for everyone but the
@@ -2775,6 +3291,15 @@ components:
       - lat
       - lng
       - text
+    CreateReportRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - reason
     DirectThread:
       title: DirectThread
       type: object
@@ -3320,6 +3845,43 @@ components:
       - threadId
       - clientMessageId
       - text
+    ModerateTargetRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - hide
+          - restore
+          - suspend
+          - unsuspend
+          - dismiss
+          type: string
+        reason:
+          type: string
+          description: The author reads it. Required to hide and to suspend.
+          maxLength: 500
+        targetType:
+          enum:
+          - post
+          - message
+          - user
+          - business
+          type: string
+        targetId:
+          type: string
+          format: uuid
+      required:
+      - action
+      - targetId
+      - targetType
+    ModerationAction:
+      title: ModerationAction
+      enum:
+      - dismiss
+      - hide
+      - restore
+      - suspend
+      - unsuspend
     NotificationAction:
       title: NotificationAction
       description: What happened, for the types `event_change` and `moderation`.
@@ -3912,6 +4474,108 @@ components:
             $ref: '#/components/schemas/Region'
       required:
       - results
+    Report:
+      title: Report
+      description: '`reporter` and `author` are null once their accounts are deleted.'
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        targetType:
+          $ref: '#/components/schemas/TargetType'
+        targetId:
+          type: string
+          format: uuid
+        reason:
+          type: string
+        state:
+          $ref: '#/components/schemas/ReportState'
+        reporter:
+          anyOf:
+          - $ref: '#/components/schemas/UserSummary'
+          - type: 'null'
+        author:
+          anyOf:
+          - $ref: '#/components/schemas/UserSummary'
+          - type: 'null'
+        evidence:
+          $ref: '#/components/schemas/ReportEvidence'
+        createdAt:
+          type: string
+        resolvedAt:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - id
+      - targetType
+      - targetId
+      - reason
+      - state
+      - reporter
+      - author
+      - evidence
+      - createdAt
+      - resolvedAt
+    ReportEvidence:
+      title: ReportEvidence
+      description: The content at the time of the report.
+      type: object
+      properties:
+        authorName:
+          type: string
+        isAnonymous:
+          type: boolean
+        text:
+          type: string
+        photoUrls:
+          type: array
+          items:
+            type: string
+      required:
+      - authorName
+      - isAnonymous
+      - text
+      - photoUrls
+    ReportPage:
+      title: ReportPage
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Report'
+        nextCursor:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - nextCursor
+    ReportState:
+      title: ReportState
+      enum:
+      - actioned
+      - dismissed
+      - open
+    ResolveReportRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - hide
+          - restore
+          - suspend
+          - unsuspend
+          - dismiss
+          type: string
+        reason:
+          type: string
+          description: The author reads it. Required to hide and to suspend.
+          maxLength: 500
+      required:
+      - action
     Role:
       title: Role
       enum:
@@ -3993,6 +4657,13 @@ components:
       - accessToken
       - refreshToken
       - user
+    TargetType:
+      title: TargetType
+      enum:
+      - business
+      - message
+      - post
+      - user
     ThreadChangedFrame:
       title: ThreadChangedFrame
       type: object
@@ -4008,8 +4679,8 @@ components:
       - threadId
     ThreadDetail:
       title: ThreadDetail
-      description: '`postTitle` is set for a post''s thread, whose id is the post''s,
-        and `peer` for a direct one.'
+      description: A post's thread has the post's id and `postTitle`. A direct thread
+        has `peer`.
       type: object
       properties:
         id:

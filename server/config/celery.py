@@ -16,6 +16,10 @@ app.conf.beat_schedule = {
         "task": "notifications.tasks.delete_old_notifications",
         "schedule": crontab(minute=41),
     },
+    "delete-expired-reports": {
+        "task": "moderation.tasks.delete_expired_reports",
+        "schedule": crontab(minute=29),
+    },
     "delete-expired-credentials": {
         "task": "accounts.tasks.delete_expired_credentials",
         "schedule": crontab(minute=17),
