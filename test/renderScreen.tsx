@@ -43,6 +43,7 @@ const EMPTY_SCREENS: Record<keyof StackRoutes, AnyScreen> = {
   CircleDetail: EmptyScreen,
   CircleMembers: EmptyScreen,
   CreateCircle: EmptyScreen,
+  EditCircle: EmptyScreen,
   JoinCircle: EmptyScreen,
   Settings: EmptyScreen,
   Profile: EmptyScreen,

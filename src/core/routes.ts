@@ -41,6 +41,7 @@ export type StackRoutes = {
   CircleDetail: { circleId: string };
   CircleMembers: { circleId: string };
   CreateCircle: undefined;
+  EditCircle: { circleId: string };
   JoinCircle: { inviteCode?: string } | undefined;
   Settings: undefined;
   Profile: undefined;

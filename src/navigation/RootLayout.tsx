@@ -5,6 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { ConfirmationHost } from '@/components/ui';
 import { useSessionStore } from '@/core/session';
 import { useRealtimeUpdates } from '@/features/chat';
+import { ReportOfferHost } from '@/features/moderation';
 import { CoverTransitionHost } from '@/features/posts';
 
 function useSignInOnExpiry(): void {
@@ -23,6 +24,7 @@ export function RootLayout({ children }: { children: ReactNode }) {
     <PortalProvider>
       {children}
       <CoverTransitionHost />
+      <ReportOfferHost />
       <ConfirmationHost />
     </PortalProvider>
   );

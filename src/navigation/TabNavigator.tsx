@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { CirclesTabScreen } from '@/features/circles';
 import { MapTabScreen } from '@/features/map';
 import { NearbyScreen } from '@/features/nearby';
 
@@ -11,5 +12,6 @@ export const TabNavigator = createBottomTabNavigator({
   screens: {
     Map: { screen: MapTabScreen, linking: '' },
     Nearby: { screen: NearbyScreen, linking: 'nearby' },
+    Circles: { screen: CirclesTabScreen, linking: 'circles' },
   },
 });

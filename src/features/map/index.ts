@@ -7,6 +7,6 @@ export { useAreaSearch } from './hooks/useAreaSearch';
 export { useCreatePost } from './hooks/useCreatePost';
 export { useEmptyAreaState } from './hooks/useEmptyAreaState';
 export { useAreaPostCount } from './hooks/useMapContent';
-export { formatRadius, METERS_PER_KILOMETER } from './radius';
+export { formatRadius, METERS_PER_KILOMETER, RADIUS_STEPS_KM } from './radius';
 export { MapTabScreen } from './screens/MapTabScreen';
 export { POST_LAYERS, usePostFilterStore } from './stores/filterStore';
