@@ -94,6 +94,15 @@ export async function saveDraft(draft: Omit<PostDraft, 'updatedAt'>): Promise<vo
   });
 }
 
+/** Does nothing if the draft was discarded, or its user signed out, during the request. */
+export async function updateSubmission(
+  draftId: string,
+  submission: DraftSubmission | null,
+): Promise<void> {
+  const draft = findDraft(draftId);
+  if (draft) await saveDraft({ ...draft, submission });
+}
+
 export async function removePhotoFiles(photos: DraftPhoto[], picker: PhotoPicker): Promise<void> {
   await Promise.all(photos.map((photo) => 'file' in photo && picker.removePhoto(photo.file)));
 }
