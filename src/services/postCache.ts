@@ -8,7 +8,8 @@ type Post = ApiSchemas['Post'];
 type PostPage = ApiSchemas['PostPage'];
 
 /** The data of any query whose key starts with `posts`. Only some of them hold whole posts. */
-type PostsQueryData = Post | PostPage | InfiniteData<PostPage> | ApiSchemas['PostMap'];
+type PostsQueryData =
+  Post | PostPage | InfiniteData<PostPage> | ApiSchemas['PostMap'] | ApiSchemas['Sighting'][];
 
 const POSTS_QUERY_FILTER = { queryKey: ['posts'] };
 

@@ -7,6 +7,9 @@ import { findCachedPost } from './postCache';
 import type { ApiSchemas } from './types';
 
 type Post = ApiSchemas['Post'];
+type Sighting = ApiSchemas['Sighting'];
+
+const MAX_PAGE_SIZE = 100;
 
 export type AlertVote = ApiSchemas['VoteRequest']['vote'];
 export type RsvpState = ApiSchemas['RsvpRequest']['state'];
@@ -40,12 +43,24 @@ export const businessPostsQuery = (businessId: string) =>
 export const circlePostsQuery = (circleId: string) =>
   createPostListQuery(`/circles/${circleId}/posts`);
 
+async function fetchAllSightings(postId: string, signal: AbortSignal): Promise<Sighting[]> {
+  const sightings: Sighting[] = [];
+  let cursor: string | null = null;
+  do {
+    const { data }: { data: ApiSchemas['SightingPage'] } = await apiClient.get(
+      `/posts/${postId}/sightings`,
+      { params: { cursor, limit: MAX_PAGE_SIZE }, signal },
+    );
+    sightings.push(...data.results);
+    cursor = data.nextCursor;
+  } while (cursor);
+  return sightings;
+}
+
 export function sightingsQuery(postId: string) {
   return queryOptions({
-    queryKey: ['sightings', postId],
-    queryFn: async ({ signal }) =>
-      (await apiClient.get<ApiSchemas['SightingPage']>(`/posts/${postId}/sightings`, { signal }))
-        .data.results,
+    queryKey: ['posts', 'sightings', postId],
+    queryFn: ({ signal }) => fetchAllSightings(postId, signal),
     staleTime: 0,
   });
 }

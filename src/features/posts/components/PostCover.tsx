@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ApiSchemas } from '@/services/types';
+
+import { orderPhotos } from '../postText';
+import { markPhotoSeen } from '../stores/seenPhotos';
+import { PhotoButton } from './PhotoButton';
+import { PostLocationMap } from './PostLocationMap';
+
+interface PostCoverProps {
+  post: ApiSchemas['Post'];
+  height: number;
+  /** True while the same photo is growing out of its marker. */
+  isHidden: boolean;
+}
+
+/** The top of Detail: the cover photo, or the post's location when it has no photo. */
+export function PostCover({ post, height, isHidden }: PostCoverProps) {
+  const photos = orderPhotos(post);
+  const [cover] = photos;
+  useEffect(() => {
+    if (cover) markPhotoSeen(cover);
+  }, [cover]);
+
+  return (
+    <View style={[{ height }, isHidden && styles.hidden]}>
+      {cover ? (
+        <PhotoButton photos={photos} index={0} variant="cover" style={styles.fill} />
+      ) : (
+        <PostLocationMap post={post} style={styles.fill} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1, borderRadius: 0 }, hidden: { opacity: 0 } });
