@@ -23,7 +23,7 @@ from posts.services.deletion import delete_post
 from posts.services.photos import add_photo
 
 IDEMPOTENCY_KEY_PREFIX = "sample:"
-SCATTER_RADIUS_METERS = 55
+SCATTER_RADIUS_METERS = 45
 TRUE_POINT_OFFSET_METERS = 200
 # Successive multiples of these spread points evenly over a disc, without a random generator.
 GOLDEN_ANGLE_RADIANS = math.pi * (3 - math.sqrt(5))

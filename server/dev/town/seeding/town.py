@@ -1,9 +1,11 @@
+from django.conf import settings
 from django.db import transaction
 from django.utils import timezone
 
 from dev.town.content import load_content
 from dev.town.geography import Town
 from dev.town.seeding import community
+from dev.town.seeding.conversations import seed_direct_thread, seed_messages
 from dev.town.seeding.gazetteer import seed_gazetteer
 from dev.town.seeding.posts import delete_sample_posts, get_sample_posts, seed_post
 from dev.town.seeding.reactions import seed_reactions
@@ -30,6 +32,11 @@ def seed_town(town: Town) -> int:
     for index, sample in enumerate(content.posts):
         post = seed_post(town, residents, sample, index)
         seed_reactions(town, post, sample, community.list_supporters(residents, post.author))
+        seed_messages(residents, post.id, post.publish_at, sample.replies)
     for business in businesses:
         community.recount_business_hearts(business)
+
+    if settings.DIRECT_MESSAGES_ENABLED:
+        for thread in content.direct_threads:
+            seed_direct_thread(residents, thread)
     return len(content.posts)
