@@ -15,6 +15,8 @@ interface PhotoSourceSheetProps {
   maxCount?: number;
   /** The caller deletes each file with `photoPicker.removePhoto`. */
   onPick: (photos: LocalPhoto[]) => void;
+  /** True from opening the picker until its photos are compressed. */
+  onBusyChange?: (isBusy: boolean) => void;
   /** Adds a Remove action. */
   onRemove?: () => void;
   onClose: () => void;
@@ -24,6 +26,7 @@ interface PhotoSourceSheetProps {
 export function PhotoSourceSheet({
   maxCount = 1,
   onPick,
+  onBusyChange,
   onRemove,
   ...sheetProps
 }: PhotoSourceSheetProps) {
@@ -42,7 +45,9 @@ export function PhotoSourceSheet({
   };
 
   const pickPhotos = async (source: PhotoSource) => {
+    onBusyChange?.(true);
     const result = await photoPicker.pickPhotos({ source, maxCount }).catch(() => null);
+    onBusyChange?.(false);
     if (!result) toast.show({ tone: 'error', title: t('errors.invalid_image') });
     else if (result.status === 'denied') await explainDenial();
     else if (result.status === 'picked') onPick(result.photos);

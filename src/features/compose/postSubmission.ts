@@ -2,7 +2,6 @@ import { RequestError } from '@/core/network';
 import type { PhotoPicker } from '@/platform';
 import {
   discardDraft,
-  removePhotoFiles,
   updateSubmission,
   type DraftSubmission,
   type DraftValues,
@@ -37,7 +36,7 @@ interface SubmissionOptions {
   onProgress: (progress: UploadProgress) => void;
 }
 
-// The server looks up the idempotency key before it answers with any of these.
+// A 401, a 5xx or no response at all leaves open whether an earlier attempt was stored.
 const REJECTION_STATUSES = [400, 403, 404, 409, 413, 429];
 
 function isRejection(error: unknown): boolean {
@@ -131,5 +130,4 @@ export async function savePostEdits(
   }
 
   await uploadPhotos(postId, values, options);
-  await removePhotoFiles(values.photos, options.photoPicker);
 }

@@ -1,18 +1,9 @@
-import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
-import {
-  ActionSheet,
-  AppText,
-  Icon,
-  Notice,
-  Touchable,
-  useOpenSystemSettings,
-} from '@/components/ui';
+import { AppText, Icon, PhotoSourceSheet, Touchable } from '@/components/ui';
 import { createThemedStyles, radii, spacing, useAppTheme } from '@/core/theme';
 
 import { getCoverPhoto } from '../draftValues';
@@ -26,10 +17,9 @@ import { PhotoOptionsSheet } from './PhotoOptionsSheet';
 const MAX_TILE_SIZE = 80;
 
 export function PhotoStrip({ form, editor }: { form: DraftForm; editor: PhotoEditor }) {
-  const { t } = useTranslation(['compose', 'common']);
+  const { t } = useTranslation('compose');
   const styles = useStyles();
   const { colors } = useAppTheme();
-  const openSystemSettings = useOpenSystemSettings();
   const [isChoosingSource, setIsChoosingSource] = useState(false);
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
 
@@ -90,21 +80,13 @@ export function PhotoStrip({ form, editor }: { form: DraftForm; editor: PhotoEdi
         </AppText>
       )}
       <FieldError message={form.getError('photos')} />
-      {editor.isCameraDenied && (
-        <Notice
-          icon={Camera}
-          message={t('photos.cameraDenied')}
-          action={{ label: t('common:openSettings'), onPress: openSystemSettings }}
-        />
-      )}
-      <ActionSheet
+      <PhotoSourceSheet
         visible={isChoosingSource}
         title={t('photos.add')}
+        maxCount={MAX_PHOTO_COUNT - photos.length}
+        onPick={editor.addPhotos}
+        onBusyChange={editor.setIsPicking}
         onClose={() => setIsChoosingSource(false)}
-        actions={[
-          { label: t('photos.camera'), icon: Camera, onPress: () => editor.addPhotos('camera') },
-          { label: t('photos.library'), icon: Images, onPress: () => editor.addPhotos('library') },
-        ]}
       />
       {openPhoto && (
         <PhotoOptionsSheet

@@ -1,39 +1,30 @@
-import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
-import { describeErrorCode } from '@/i18n';
-import { useAdapters, type PhotoSource } from '@/platform';
+import { useAdapters, type LocalPhoto } from '@/platform';
 import { removePhotoFiles, type DraftPhoto } from '@/services/drafts';
 
-import { MAX_PHOTO_COUNT } from '../postLimits';
 import type { DraftForm } from './useDraftForm';
 
 export interface PhotoEditor {
   isPicking: boolean;
-  isCameraDenied: boolean;
-  addPhotos: (source: PhotoSource) => void;
+  setIsPicking: (isPicking: boolean) => void;
+  addPhotos: (files: LocalPhoto[]) => void;
   removePhoto: (photo: DraftPhoto) => void;
   setAltText: (photoId: string, altText: string) => void;
 }
 
 export function usePhotoEditor({ getValues, update }: DraftForm): PhotoEditor {
-  const { photoPicker, toast } = useAdapters();
-
-  const picking = useMutation({
-    mutationFn: (source: PhotoSource) =>
-      photoPicker.pickPhotos({ source, maxCount: MAX_PHOTO_COUNT - getValues('photos').length }),
-    onSuccess: (result) => {
-      if (result.status !== 'picked') return;
-      const newPhotos = result.photos.map((file) => ({ id: randomUUID(), altText: '', file }));
-      update({ photos: [...getValues('photos'), ...newPhotos] });
-    },
-    onError: () => toast.show({ tone: 'error', title: describeErrorCode('invalid_image') }),
-  });
+  const { photoPicker } = useAdapters();
+  const [isPicking, setIsPicking] = useState(false);
 
   return {
-    isPicking: picking.isPending,
-    isCameraDenied: picking.data?.status === 'denied',
-    addPhotos: picking.mutate,
+    isPicking,
+    setIsPicking,
+    addPhotos: (files) => {
+      const newPhotos = files.map((file) => ({ id: randomUUID(), altText: '', file }));
+      update({ photos: [...getValues('photos'), ...newPhotos] });
+    },
     removePhoto: (photo) => {
       update({ photos: getValues('photos').filter(({ id }) => id !== photo.id) });
       void removePhotoFiles([photo], photoPicker);

@@ -1,10 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { requestConfirmation } from '@/components/ui';
+import { useDiscardConfirmation } from '@/components/ui';
 import { useAdapters } from '@/platform';
 import { removePhotoFiles, type DraftValues } from '@/services/drafts';
 import { invalidatePosts } from '@/services/postCache';
@@ -35,20 +35,12 @@ export function usePostEditor(post: ApiSchemas['Post']) {
     onSettled: () => void invalidatePosts(),
   });
 
-  usePreventRemove(form.isDirty && !isSuccess, async ({ data }) => {
-    Keyboard.dismiss();
-    const isConfirmed = await requestConfirmation({
-      title: t('edit.discardTitle'),
-      message: t('edit.discardMessage'),
-      confirmLabel: t('draft.discardConfirm'),
-      cancelLabel: t('edit.keepEditing'),
-    });
-    if (!isConfirmed) return;
-    await removePhotoFiles(form.values.photos, photoPicker);
-    navigation.dispatch(data.action);
-  });
+  useDiscardConfirmation(form.isDirty && !isSuccess);
 
-  // An effect, so that usePreventRemove has already seen `isSuccess`.
+  const removeLocalFiles = useEffectEvent(() => removePhotoFiles(form.values.photos, photoPicker));
+  useEffect(() => () => void removeLocalFiles(), []);
+
+  // An effect, so that useDiscardConfirmation has already seen `isSuccess`.
   useEffect(() => {
     if (isSuccess) navigation.goBack();
   }, [isSuccess, navigation]);
