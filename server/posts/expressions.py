@@ -4,7 +4,7 @@ from typing import Any
 
 from django.contrib.gis.db.models import PointField
 from django.db.backends.base.base import BaseDatabaseWrapper
-from django.db.models import BooleanField, FloatField, Func, Lookup
+from django.db.models import BooleanField, FloatField, Func, Lookup, Subquery
 from django.db.models.sql.compiler import SQLCompiler
 
 
@@ -17,6 +17,25 @@ class EqualsAny(Lookup[Any]):
         value_sql, value_params = compiler.compile(self.lhs)
         array_sql, array_params = compiler.compile(self.rhs)
         return f"{value_sql} = ANY({array_sql})", (*value_params, *array_params)
+
+
+class RowFilter(Func):
+    """A condition that the planner applies to each row, and neither estimates nor indexes.
+
+    PostgreSQL treats a post's status and its times as independent. It then underestimates the live
+    posts by orders of magnitude, and scans all of them by expiry instead of by location.
+    """
+
+    arity = 1
+    template = "COALESCE(%(expressions)s, false)"
+    output_field = BooleanField()
+
+
+class OpaqueIntegerArray(Func):
+    """An array that the planner cannot inspect. Estimating each element takes milliseconds."""
+
+    arity = 1
+    template = "(SELECT %(expressions)s)::bigint[]"
 
 
 class MakeGeography(Func):
@@ -36,12 +55,10 @@ class SphereDistance(Func):
     output_field = FloatField()
 
 
-class IsWithinSphereDistance(Func):
-    """Like `__dwithin`, but on the sphere that `SphereDistance` measures, not the spheroid."""
+class FirstRowsWithTies(Subquery):
+    """The first `row_count` rows of an ordered queryset, and any that tie with the last one."""
 
-    arity = 3
-    template = "ST_DWithin(%(expressions)s, false)"
-    output_field = BooleanField()
+    template = "(%(subquery)s FETCH FIRST %(row_count)d ROWS WITH TIES)"
 
 
 class Latitude(Func):

@@ -566,8 +566,8 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="post",
             index=django.contrib.postgres.indexes.GistIndex(
+                models.F("display_point"),
                 condition=models.Q(("status__in", ("scheduled", "active", "resolved"))),
-                fields=["display_point"],
                 name="post_live_point",
             ),
         ),

@@ -5,7 +5,7 @@ from django.conf import settings
 from django.contrib.gis.db.models import PointField
 from django.contrib.postgres.indexes import GistIndex
 from django.db import models
-from django.db.models import Case, Expression, Q, Value, When
+from django.db.models import Case, Expression, F, Q, Value, When
 from django.db.models.functions import Cos, Radians, Sin
 from django.utils import timezone
 
@@ -24,7 +24,8 @@ from posts.expressions import Latitude, Longitude
 from posts.grid import build_cell_expression
 from posts.lifecycle import get_effective_status
 
-_HAS_LIVE_STATUS = Q(status__in=LIVE_STATUSES)
+# The predicate of the partial indexes. A query has to state it in order to use them.
+HAS_LIVE_STATUS = Q(status__in=LIVE_STATUSES)
 
 
 def _build_generated_float(expression: Expression) -> models.GeneratedField:
@@ -108,7 +109,8 @@ class Post(models.Model):
 
     class Meta:
         indexes = (
-            GistIndex(fields=["display_point"], condition=_HAS_LIVE_STATUS, name="post_live_point"),
+            # Given `fields`, GeoDjango creates the index without its condition.
+            GistIndex(F("display_point"), condition=HAS_LIVE_STATUS, name="post_live_point"),
             # Covers every column that counting heat spots reads.
             models.Index(
                 fields=["grid_cell"],
@@ -126,23 +128,21 @@ class Post(models.Model):
                     "circle",
                     "business",
                 ],
-                condition=_HAS_LIVE_STATUS,
+                condition=HAS_LIVE_STATUS,
                 name="post_live_cell",
             ),
             models.Index(
                 fields=["grid_cell"],
-                condition=_HAS_LIVE_STATUS & Q(alert_type__in=URGENT_ALERT_TYPES),
+                condition=HAS_LIVE_STATUS & Q(alert_type__in=URGENT_ALERT_TYPES),
                 name="post_live_urgent_cell",
             ),
-            models.Index(
-                fields=["expires_at"], condition=_HAS_LIVE_STATUS, name="post_live_expiry"
-            ),
+            models.Index(fields=["expires_at"], condition=HAS_LIVE_STATUS, name="post_live_expiry"),
             models.Index(
                 fields=["publish_at"],
                 condition=Q(status=PostStatus.SCHEDULED),
                 name="post_scheduled_time",
             ),
-            models.Index(fields=["author"], condition=_HAS_LIVE_STATUS, name="post_live_author"),
+            models.Index(fields=["author"], condition=HAS_LIVE_STATUS, name="post_live_author"),
             models.Index(fields=["author", "publish_at"], name="post_author_time"),
             models.Index(
                 fields=["business", "publish_at"],

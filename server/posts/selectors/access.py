@@ -21,9 +21,8 @@ def get_viewer_id(viewer: User | None) -> UUID | None:
 
 
 def build_live_filter(viewer_id: ViewerId, now: datetime | Expression) -> Q:
-    """Match the posts that the viewer's map and lists show at `now`."""
-    is_live = Q(status__in=LIVE_STATUSES, publish_at__lte=now, expires_at__gt=now)
-    return is_live & _build_audience_filter(viewer_id)
+    """Match what the viewer's map and lists show at `now`, among posts with `HAS_LIVE_STATUS`."""
+    return Q(publish_at__lte=now, expires_at__gt=now) & _build_audience_filter(viewer_id)
 
 
 def get_visible_posts(viewer: User | None, *, include_expired: bool = False) -> QuerySet[Post]:

@@ -4,13 +4,13 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from django.contrib.postgres.fields import ArrayField
-from django.db.models import CharField, DateTimeField, Exists, F, OuterRef, Q, QuerySet
+from django.db.models import CharField, DateTimeField, Exists, F, OuterRef, Q
 from django.db.models.lookups import IsNull
 
-from posts.choices import Layer, PostKind
+from posts.choices import PostKind
 from posts.expressions import EqualsAny
 from posts.geometry import GeoPoint
-from posts.models import EventInfo, Post
+from posts.models import EventInfo
 from posts.selectors.access import build_live_filter
 from posts.selectors.compiled_query import NOW, VIEWER_ID, Parameter
 from posts.selectors.context import ReadContext
@@ -24,30 +24,30 @@ _EVENTS_UNTIL = Parameter("events_until", DateTimeField())
 class AreaSearch:
     center: GeoPoint
     radius_meters: float
-    layers: tuple[str, ...] = tuple(Layer.values)
+    layers: list[str] | None = None
     events_from: datetime | None = None
     events_until: datetime | None = None
 
     def get_filter_values(self, context: ReadContext) -> dict[str, object]:
-        """Return the values for the parameters of `get_matching_posts`."""
+        """Return the values for the parameters of `build_search_filter`."""
         return {
             "viewer_id": context.viewer_id,
             "now": context.now,
-            "layers": list(self.layers),
+            "layers": self.layers,
             "events_from": self.events_from,
             "events_until": self.events_until,
         }
 
 
-def get_matching_posts() -> QuerySet[Post]:
-    """Return the live posts that match a search's layers and time filter, for a compiled query."""
+def build_search_filter() -> Q:
+    """Match a search's visibility, layers and time filter, among posts with `HAS_LIVE_STATUS`."""
     starts_too_late = EventInfo.objects.filter(post=OuterRef("id"), starts_at__gte=_EVENTS_UNTIL)
     # An event's `expires_at` is its end.
     overlaps_period = (Q(IsNull(_EVENTS_FROM, True)) | Q(expires_at__gt=_EVENTS_FROM)) & (
         Q(IsNull(_EVENTS_UNTIL, True)) | ~Exists(starts_too_late)
     )
-    return Post.objects.filter(
+    return Q(
         build_live_filter(VIEWER_ID, NOW),
-        EqualsAny(F("layer"), _LAYERS),
+        Q(IsNull(_LAYERS, True)) | Q(EqualsAny(F("layer"), _LAYERS)),
         ~Q(kind=PostKind.EVENT) | overlaps_period,
     )

@@ -4,18 +4,20 @@ import math
 from typing import NamedTuple
 
 from django.contrib.postgres.fields import ArrayField
-from django.db.models import BigIntegerField, Count, F, FloatField, QuerySet, Sum
+from django.db.models import BigIntegerField, Count, F, FloatField, Q, QuerySet, Sum
+from django.db.models.lookups import GreaterThanOrEqual
 
 from common.geo import EARTH_RADIUS_METERS
-from posts.expressions import EqualsAny
+from posts.expressions import EqualsAny, OpaqueIntegerArray, RowFilter
 from posts.geometry import GeoPoint
 from posts.grid import list_cells_in_radius
 from posts.models import Post
-from posts.selectors.area import AreaSearch, get_matching_posts
+from posts.models.post import HAS_LIVE_STATUS
+from posts.selectors.area import AreaSearch, build_search_filter
 from posts.selectors.compiled_query import CompiledQuery, Parameter
 from posts.selectors.context import ReadContext
 
-_CELLS = Parameter("cells", ArrayField(BigIntegerField()))
+CELLS = Parameter("cells", ArrayField(BigIntegerField()))
 # The cosine of the angle between a post and the search's center: greater is nearer.
 PROXIMITY = (
     F("display_x") * Parameter("center_x", FloatField())
@@ -41,17 +43,18 @@ class CellCount(NamedTuple):
         )
 
 
+def get_posts_in_radius() -> QuerySet[Post]:
+    """Return a search's posts, for a compiled query that adds a condition with an index."""
+    is_in_radius = GreaterThanOrEqual(PROXIMITY, _MIN_PROXIMITY)
+    return Post.objects.filter(HAS_LIVE_STATUS, RowFilter(Q(is_in_radius) & build_search_filter()))
+
+
 def get_posts_in_cells() -> QuerySet[Post]:
-    """Return a search's posts within the parameter `cells`, for a compiled query."""
-    return (
-        get_matching_posts()
-        .alias(proximity=PROXIMITY)
-        .filter(EqualsAny(F("grid_cell"), _CELLS), proximity__gte=_MIN_PROXIMITY)
-    )
+    return get_posts_in_radius().filter(EqualsAny(F("grid_cell"), OpaqueIntegerArray(CELLS)))
 
 
 def get_search_values(context: ReadContext, search: AreaSearch) -> dict[str, object]:
-    """Return the values for `get_posts_in_cells`, apart from `cells`."""
+    """Return the values for the parameters of `get_posts_in_radius`."""
     lat, lng = math.radians(search.center.lat), math.radians(search.center.lng)
     return {
         **search.get_filter_values(context),

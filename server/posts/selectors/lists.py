@@ -10,6 +10,7 @@ from circles.models import Circle
 from common.pagination import paginate_by_time
 from posts import schemas
 from posts.models import Post
+from posts.models.post import HAS_LIVE_STATUS
 from posts.selectors.access import build_live_filter, get_visible_post, get_visible_posts
 from posts.selectors.context import ReadContext
 from posts.selectors.details import load_posts
@@ -53,7 +54,7 @@ def list_sightings(
 
 
 def _get_live_posts(context: ReadContext) -> QuerySet[Post]:
-    return Post.objects.filter(build_live_filter(context.viewer_id, context.now))
+    return Post.objects.filter(HAS_LIVE_STATUS, build_live_filter(context.viewer_id, context.now))
 
 
 def _load_page(

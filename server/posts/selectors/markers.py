@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.db.models import Case, Q, QuerySet, When
+from django.db.models import BigIntegerField, Case, F, Q, QuerySet, When
 from django.db.models.functions import Coalesce, Left
 
 from businesses.schemas import build_logo_url
@@ -19,11 +19,18 @@ from posts.choices import (
     PostStatus,
 )
 from posts.constants import MAX_MARKER_LABEL_CODE_POINTS, MAX_PRIORITY_MARKERS
+from posts.expressions import EqualsAny, RowFilter
 from posts.lifecycle import get_effective_status
 from posts.models import Post
 from posts.selectors.area import AreaSearch
-from posts.selectors.cells import PROXIMITY, get_posts_in_cells, get_search_values
-from posts.selectors.compiled_query import VIEWER_ID, CompiledQuery
+from posts.selectors.cells import (
+    CELLS,
+    PROXIMITY,
+    get_posts_in_cells,
+    get_posts_in_radius,
+    get_search_values,
+)
+from posts.selectors.compiled_query import VIEWER_ID, CompiledQuery, Parameter
 from posts.selectors.context import ReadContext
 from posts.selectors.photos import build_is_seen_expression, build_photo_url, build_thumbnail_url
 
@@ -63,7 +70,12 @@ def fetch_priority_markers(
 
     One row more than `MAX_PRIORITY_MARKERS` signals that others were left out.
     """
-    return _PRIORITY_QUERY.fetch_rows(**get_search_values(context, search), cells=cells)
+    return _PRIORITY_QUERY.fetch_rows(
+        **get_search_values(context, search),
+        cells=cells,
+        first_cell=min(cells, default=0),
+        last_cell=max(cells, default=0),
+    )
 
 
 def build_marker(
@@ -112,9 +124,14 @@ def _select_marker_columns(posts: QuerySet[Post]) -> QuerySet[Post, Any]:
 
 def _compile_priority_query() -> CompiledQuery[MarkerRow]:
     ordering = (_IS_OWNER.desc(), PROXIMITY.desc(), "id")
+    is_urgent = Q(
+        alert_type__in=URGENT_ALERT_TYPES,
+        grid_cell__gte=Parameter("first_cell", BigIntegerField()),
+        grid_cell__lte=Parameter("last_cell", BigIntegerField()),
+    )
     post_ids = (
-        get_posts_in_cells()
-        .filter(Q(author_id=VIEWER_ID) | Q(alert_type__in=URGENT_ALERT_TYPES))
+        get_posts_in_radius()
+        .filter(Q(author_id=VIEWER_ID) | is_urgent, RowFilter(EqualsAny(F("grid_cell"), CELLS)))
         .order_by(*ordering)
         .values("id")[: MAX_PRIORITY_MARKERS + 1]
     )

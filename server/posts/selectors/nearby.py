@@ -5,20 +5,18 @@ from functools import cache
 from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import DateTimeField, FloatField, Q, Subquery, UUIDField
-from django.db.models.functions import Coalesce
+from django.db.models import DateTimeField, FloatField, Q, UUIDField
 from django.db.models.lookups import IsNull
 
 from common.pagination import decode_cursor, encode_cursor
 from posts import schemas
-from posts.expressions import IsWithinSphereDistance, MakeGeography, SphereDistance
-from posts.selectors.area import AreaSearch, get_matching_posts
+from posts.expressions import FirstRowsWithTies, MakeGeography, RowFilter, SphereDistance
+from posts.models import Post
+from posts.models.post import HAS_LIVE_STATUS
+from posts.selectors.area import AreaSearch, build_search_filter
 from posts.selectors.compiled_query import CompiledQuery, Parameter
 from posts.selectors.context import ReadContext
 from posts.selectors.details import load_posts
-
-# Absorbs the rounding difference between PostGIS's distance operator and its radius test.
-_TOLERANCE_METERS = 0.001
 
 _CENTER = MakeGeography(Parameter("lng", FloatField()), Parameter("lat", FloatField()))
 _RADIUS = Parameter("radius_meters", FloatField())
@@ -58,22 +56,20 @@ def _compile_page_query(limit: int) -> CompiledQuery[SortKey]:
     """Select the sort keys of `limit` + 1 posts.
 
     Before version 17, PostgreSQL stops walking the index in distance order as soon as the sort has
-    a tie-break. So a subquery walks it to the last row's distance, and only the rows within that
-    distance are sorted.
+    a tie-break. So a subquery orders by distance alone, and only its rows are fully sorted.
     """
-    candidates = (
-        get_matching_posts()
-        .annotate(distance=SphereDistance("display_point", _CENTER))
-        .filter(_build_cursor_filter())
-    )
-    last_distance = (
-        candidates.filter(IsWithinSphereDistance("display_point", _CENTER, _RADIUS))
+    posts = Post.objects.annotate(distance=SphereDistance("display_point", _CENTER))
+    is_match = build_search_filter() & _build_cursor_filter()
+    # Accepting posts beyond the radius ends the walk there, however few posts match.
+    nearest_ids = (
+        posts.filter(HAS_LIVE_STATUS, RowFilter(is_match | Q(distance__gt=_RADIUS)))
         .order_by("distance")
-        .values("distance")[limit : limit + 1]
+        .values("id")
     )
-    page_radius = Coalesce(Subquery(last_distance) + _TOLERANCE_METERS, _RADIUS)
     keys = (
-        candidates.filter(IsWithinSphereDistance("display_point", _CENTER, page_radius))
+        posts.filter(
+            id__in=FirstRowsWithTies(nearest_ids, row_count=limit + 1), distance__lte=_RADIUS
+        )
         .order_by("distance", "-publish_at", "id")
         .values_list(*SortKey._fields)[: limit + 1]
     )

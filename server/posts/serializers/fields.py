@@ -9,14 +9,15 @@ from posts.geometry import BoundingBox
 
 
 @extend_schema_field({"type": "string", "examples": ["posts,alerts"]})
-class LayersField(serializers.Field[tuple[str, ...], str, str, Any]):
+class LayersField(serializers.Field[list[str] | None, str, str, Any]):
     default_error_messages = {"invalid_choice": f"Expected any of {', '.join(Layer.values)}."}
 
-    def to_internal_value(self, data: str) -> tuple[str, ...]:
+    def to_internal_value(self, data: str) -> list[str] | None:
+        """Return None for all layers, which need no filter."""
         layers = {name.strip() for name in data.split(",")} - {""}
         if not layers.issubset(Layer.values):
             self.fail("invalid_choice")
-        return tuple(layers)
+        return None if len(layers) == len(Layer) else list(layers)
 
     def get_value(self, dictionary: Any) -> Any:
         # DRF reads an empty query value as an absent one, but here it means no layer at all.

@@ -6,7 +6,6 @@ from common.fields import LatitudeField, LongitudeField, RadiusKmField
 from common.geo import DEFAULT_RADIUS_KM, METERS_PER_KM
 from common.pagination import PageQuerySerializer
 from common.serializers import RequestSerializer
-from posts.choices import Layer
 from posts.geometry import GeoPoint
 from posts.selectors.area import AreaSearch
 from posts.serializers.fields import BoundingBoxField, LayersField
@@ -29,7 +28,7 @@ class AreaQuerySerializer(RequestSerializer):
         search = AreaSearch(
             center=GeoPoint(lat=attrs.pop("lat"), lng=attrs.pop("lng")),
             radius_meters=attrs.pop("radius_km") * METERS_PER_KM,
-            layers=attrs.pop("layers", tuple(Layer.values)),
+            layers=attrs.pop("layers", None),
             events_from=attrs.pop("events_from", None),
             events_until=attrs.pop("events_until", None),
         )
