@@ -34,6 +34,7 @@ beforeEach(async () => {
     store.setState(store.getInitialState(), true);
   }
   await AsyncStorage.clear();
+  for (const store of jest.requireMock('zustand').createdStores) await store.persist?.rehydrate();
   onlineManager.setOnline(true);
   resetMockApi();
   FakeWebSocket.install();

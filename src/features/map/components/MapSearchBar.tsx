@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Icon, Touchable } from '@/components/ui';
 import { createThemedStyles, radii, spacing } from '@/core/theme';
 import { AccountButton } from '@/features/auth';
+import { InboxButton } from '@/features/notifications';
 
 const BAR_HEIGHT = 48;
 
@@ -31,6 +32,7 @@ export function MapSearchBar() {
         </Touchable>
         <AccountButton />
       </View>
+      <InboxButton />
     </View>
   );
 }

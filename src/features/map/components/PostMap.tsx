@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Notice } from '@/components/ui';
 import { getDistanceMeters, type GeoPoint } from '@/core/geo';
 import { spacing, useAppTheme } from '@/core/theme';
+import { useAreaUpdates } from '@/features/chat';
 import { useViewerArea } from '@/features/location';
 import { useAdapters, type ViewSize } from '@/platform';
 
@@ -90,6 +91,7 @@ export function PostMap({
     zoom: camera.zoom,
     zoomInOn,
   });
+  useAreaUpdates(center, radiusKm);
 
   const isOutsideRadius =
     getDistanceMeters(center, camera.center) > radiusKm * METERS_PER_KILOMETER;

@@ -7,6 +7,7 @@ import {
 import { useMemo } from 'react';
 
 import type { GeoPoint } from '@/core/geo';
+import { useAreaUpdates } from '@/features/chat';
 import { METERS_PER_KILOMETER, useAreaSearch } from '@/features/map';
 import { useUnexpired } from '@/features/posts';
 import { nearbyPostsQuery } from '@/services/map';
@@ -27,6 +28,7 @@ export function useNearbyPosts(center: GeoPoint, radiusKm: number): NearbyPosts 
     enabled: useIsFocused() && layers.length > 0,
     placeholderData: keepPreviousData,
   });
+  useAreaUpdates(center, radiusKm);
 
   const { data, isPlaceholderData } = query;
   const radiusMeters = radiusKm * METERS_PER_KILOMETER;

@@ -14,6 +14,7 @@ import {
   useViewerArea,
 } from '@/features/location';
 import { formatRadius, useAreaPostCount, useCreatePost } from '@/features/map';
+import { InboxButton } from '@/features/notifications';
 
 import { PostList } from '../components/PostList';
 
@@ -43,6 +44,7 @@ function NearbyContent({ center }: { center: GeoPoint }) {
               label={t('map:search')}
               onPress={() => navigation.navigate('Explore')}
             />
+            <InboxButton variant="plain" />
             <AccountButton />
           </View>
         }
