@@ -34,7 +34,6 @@ export * from './ValueSlider';
 export * from './confirmation';
 export * from './usePullToRefresh';
 export * from './useDiscardConfirmation';
-export * from './useDiscardGuard';
 export * from './useErrorToast';
 export * from './useOpenUrl';
 export * from './useOpenSystemSettings';

@@ -13,7 +13,7 @@ import {
   Screen,
   ScreenBody,
   ScreenHeader,
-  useDiscardGuard,
+  useDiscardConfirmation,
 } from '@/components/ui';
 import { hasErrorCode } from '@/core/network';
 import { useMemberAction } from '@/features/auth';
@@ -46,7 +46,7 @@ export function CreateCircleScreen() {
     },
   });
   const circleId = creation.data?.id;
-  useDiscardGuard(formState.isDirty && !circleId);
+  useDiscardConfirmation(formState.isDirty && !circleId);
 
   // The position can arrive after the form has opened.
   useEffect(() => {

@@ -4,7 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice, ScreenBody, ScreenHeader, useDiscardGuard } from '@/components/ui';
+import { Button, Notice, ScreenBody, ScreenHeader, useDiscardConfirmation } from '@/components/ui';
 import type { StackRoutes } from '@/core/routes';
 import { describeError } from '@/i18n';
 import { updateCircle, type Circle } from '@/services/circles';
@@ -31,7 +31,7 @@ function CircleEditor({ circle: { id, name, lat, lng, radiusKm } }: { circle: Ci
       updateCircle(id, { ...values, ...center }),
     onSuccess: cacheCircle,
   });
-  useDiscardGuard(form.formState.isDirty && !update.isSuccess);
+  useDiscardConfirmation(form.formState.isDirty && !update.isSuccess);
 
   useEffect(() => {
     if (update.isSuccess) navigation.goBack();
