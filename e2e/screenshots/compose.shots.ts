@@ -63,7 +63,7 @@ test('location denied', async ({ openApp }) => {
     path: '/compose',
     locationPermission: 'denied',
   });
-  await expect(page.getByText('Choose on the map')).toBeVisible();
+  await expect(page.getByText('No spot yet')).toBeVisible();
   await captureScreen(page, 'compose-location-denied');
 });
 

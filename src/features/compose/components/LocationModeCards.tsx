@@ -17,43 +17,37 @@ export function LocationModeCards({ form: { values, update } }: { form: DraftFor
   const { t } = useTranslation('compose');
   const styles = useStyles();
   return (
-    <View style={styles.section}>
-      <AppText variant="metaStrong" color="textMuted" role="heading">
-        {t('location.title')}
-      </AppText>
-      <View role="radiogroup" aria-label={t('location.title')} style={styles.row}>
-        {MODES.map(({ locMode, icon }) => {
-          const isSelected = locMode === values.locMode;
-          const color = isSelected ? 'accent' : 'text';
-          return (
-            <Touchable
-              key={locMode}
-              role="radio"
-              aria-label={t(`location.${locMode}`)}
-              accessibilityHint={t(`location.${locMode}Description`)}
-              aria-checked={isSelected}
-              onPress={() => update({ locMode })}
-              style={[styles.card, isSelected && styles.selectedCard]}
-            >
-              <View style={styles.heading}>
-                <Icon icon={icon} size={iconSizes.medium} color={color} />
-                <AppText variant="bodyStrong" color={color}>
-                  {t(`location.${locMode}`)}
-                </AppText>
-              </View>
-              <AppText variant="meta" color="textMuted">
-                {t(`location.${locMode}Description`)}
+    <View role="radiogroup" aria-label={t('location.title')} style={styles.row}>
+      {MODES.map(({ locMode, icon }) => {
+        const isSelected = locMode === values.locMode;
+        const color = isSelected ? 'accent' : 'text';
+        return (
+          <Touchable
+            key={locMode}
+            role="radio"
+            aria-label={t(`location.${locMode}`)}
+            accessibilityHint={t(`location.${locMode}Description`)}
+            aria-checked={isSelected}
+            onPress={() => update({ locMode })}
+            style={[styles.card, isSelected && styles.selectedCard]}
+          >
+            <View style={styles.heading}>
+              <Icon icon={icon} size={iconSizes.medium} color={color} />
+              <AppText variant="bodyStrong" color={color}>
+                {t(`location.${locMode}`)}
               </AppText>
-            </Touchable>
-          );
-        })}
-      </View>
+            </View>
+            <AppText variant="meta" color="textMuted">
+              {t(`location.${locMode}Description`)}
+            </AppText>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  section: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   card: {
     flexGrow: 1,

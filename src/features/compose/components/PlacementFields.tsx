@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,7 @@ import type { Composer } from '../hooks/useComposer';
 import { APPROXIMATE_RADIUS_METERS } from '../postLimits';
 import { FieldError } from './FieldError';
 import { LocationModeCards } from './LocationModeCards';
+import { LocationSection } from './LocationSection';
 import { PublicationPreview } from './PublicationPreview';
 
 /** Where the post goes, under which name, and for whom. None of it can be edited later. */
@@ -40,17 +40,21 @@ export function PlacementFields({ composer }: { composer: Composer }) {
 
   return (
     <>
-      {!business && <LocationModeCards form={form} />}
+      <LocationSection
+        pointDescription={describePoint()}
+        onMove={isPointFixed ? undefined : () => setIsPickingPoint(true)}
+      >
+        {!business && <LocationModeCards form={form} />}
+      </LocationSection>
       {!point && !isLocating && (
-        <Notice icon={MapPinOff} tone="accent" message={t('location.unavailable')} />
+        <Notice
+          icon={MapPinOff}
+          tone="accent"
+          message={t('location.unavailable')}
+          action={{ label: t('location.choose'), onPress: () => setIsPickingPoint(true) }}
+        />
       )}
       <RowGroup muted>
-        <ListRow
-          icon={MapPin}
-          label={t('location.where')}
-          value={describePoint()}
-          onPress={isPointFixed ? undefined : () => setIsPickingPoint(true)}
-        />
         {publication.canBeAnonymous && (
           <SwitchRow
             icon={EyeOff}

@@ -50,7 +50,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   input: {
     ...typography.title,
     fontWeight: typography.body.fontWeight,
-    minHeight: 3 * typography.title.lineHeight,
+    minHeight: 2 * typography.title.lineHeight,
     padding: 0,
     textAlignVertical: 'top',
     color: colors.text,
