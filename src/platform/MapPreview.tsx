@@ -5,7 +5,7 @@ import type { GeoPoint } from '@/core/geo';
 import { createThemedStyles, mapColors, radii, typography, useAppTheme } from '@/core/theme';
 
 import { useAdapters } from './AdaptersProvider';
-import type { MapSurfaceHandle } from './map';
+import type { MapSurfaceHandle, SurfacePadding } from './map';
 import { getCameraForPoints, getCircleRing, type ViewSize } from './mapGeometry';
 
 const MAX_PREVIEW_ZOOM = 16;
@@ -28,6 +28,8 @@ interface MapPreviewProps {
   color?: string;
   /** Replaces the dot, within 40 × 40 points. */
   marker?: ReactNode;
+  /** Edges that other views cover. The content and Google's logo stay clear of them. */
+  padding?: SurfacePadding;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -57,6 +59,7 @@ function FittedMap({
   trail = [],
   color,
   marker,
+  padding,
   size,
 }: FittedMapProps) {
   const { MapSurface } = useAdapters();
@@ -64,6 +67,7 @@ function FittedMap({
   const styles = useStyles();
   const surfaceRef = useRef<MapSurfaceHandle>(null);
   const strokeColor = color ?? colors.brand;
+  const freeHeight = size.height - (padding?.top ?? 0) - (padding?.bottom ?? 0);
 
   const {
     center: { lat, lng },
@@ -71,7 +75,7 @@ function FittedMap({
   } = getCameraForPoints(
     point,
     [...(radiusMeters ? getCircleRing(point, radiusMeters) : []), ...trail],
-    { width: size.width * CONTENT_FILL_RATIO, height: size.height * CONTENT_FILL_RATIO },
+    { width: size.width * CONTENT_FILL_RATIO, height: freeHeight * CONTENT_FILL_RATIO },
     MAX_PREVIEW_ZOOM,
   );
   const camera = useMemo(() => ({ center: { lat, lng }, zoom }), [lat, lng, zoom]);
@@ -85,6 +89,7 @@ function FittedMap({
       initialCamera={camera}
       colorScheme={scheme}
       isInteractive={false}
+      padding={padding}
       circles={
         radiusMeters
           ? [{ id: 'area', center: point, radiusMeters, strokeColor, fillColor, isDashed }]
