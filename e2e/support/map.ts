@@ -1,0 +1,33 @@
+import { expect, type Page } from '@playwright/test';
+
+const DRAG_DISTANCE = 300;
+const SLIDER_THUMB_SIZE = 20;
+const RADIUS_STEPS_KM = [0.5, 1, 1.5, 2, 3, 4, 5, 6, 7, 8, 9, 10];
+
+export async function waitForMap(page: Page) {
+  await expect(page.locator('[data-testid=map-surface][aria-busy=false]').last()).toBeAttached();
+}
+
+/** Taps the radius slider at `radiusKm`. */
+export async function selectRadius(page: Page, radiusKm: number) {
+  const slider = page.getByRole('slider', { name: 'Radius' }).last();
+  await slider.hover();
+  const { width, height } = (await slider.boundingBox())!;
+  const fraction = RADIUS_STEPS_KM.indexOf(radiusKm) / (RADIUS_STEPS_KM.length - 1);
+  await slider.click({
+    position: { x: SLIDER_THUMB_SIZE / 2 + fraction * (width - SLIDER_THUMB_SIZE), y: height / 2 },
+  });
+  await expect(slider).toHaveAttribute('aria-valuetext', `${radiusKm} km`);
+}
+
+/** Pans east by at least `distanceKm`, at the opening zoom of a 2 km radius. */
+export async function panMapEast(page: Page, distanceKm: number) {
+  await waitForMap(page);
+  const kilometersPerDrag = (2 * DRAG_DISTANCE) / page.viewportSize()!.width;
+  for (let dragIndex = 0; dragIndex < distanceKm / kilometersPerDrag; dragIndex++) {
+    await page.mouse.move(40 + DRAG_DISTANCE, 400);
+    await page.mouse.down();
+    await page.mouse.move(40, 400, { steps: 2 });
+    await page.mouse.up();
+  }
+}

@@ -1,0 +1,21 @@
+import { buildMarker } from '@test/builders/map';
+
+import { measureLabel } from './markerMetrics';
+
+const getLines = (label) => measureLabel(buildMarker({ label })).lines;
+
+it('keeps a short label on one line', () => {
+  expect(getLines('Gas leak')).toEqual(['Gas leak']);
+});
+
+it('balances a longer label over two lines', () => {
+  expect(getLines('Best pastries in the town')).toEqual(['Best pastries', 'in the town']);
+});
+
+it('treats a line break as a space', () => {
+  expect(getLines('Gas\n\nleak')).toEqual(['Gas leak']);
+});
+
+it('breaks text without spaces between code points', () => {
+  expect(getLines('😀'.repeat(12))).toEqual(['😀'.repeat(8), '😀'.repeat(4)]);
+});
