@@ -2,8 +2,10 @@
 
 import os
 
+from django.contrib.staticfiles.handlers import ASGIStaticFilesHandler
+
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "dev.settings")
 
-from config.asgi import application
+from config.asgi import application as production_application
 
-__all__ = ["application"]
+application = ASGIStaticFilesHandler(production_application)

@@ -52,5 +52,5 @@ if REDIS_URL := env.str("REDIS_URL", default=""):
     CELERY_BROKER_TRANSPORT_OPTIONS = {**REDIS_TIMEOUT_OPTIONS, "max_retries": 0}
 else:
     CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
-    CELERY_BROKER_URL = "memory://"
+    CELERY_BROKER_URL = "memory://localhost"
     CELERY_TASK_ALWAYS_EAGER = True

@@ -1,4 +1,3 @@
-from django.contrib.staticfiles.urls import staticfiles_urlpatterns
 from django.urls import include, path
 
 from config.urls import handler400, handler404, handler500
@@ -15,5 +14,4 @@ urlpatterns = [
     path("dev/test-token", LoginTokenView.as_view()),
     path("dev/billing/subscription", SubscriptionView.as_view()),
     path("dev/ideas/v1/chat/completions", ChatCompletionsView.as_view()),
-    *staticfiles_urlpatterns(),
 ]

@@ -158,5 +158,7 @@ LOGGING: dict[str, Any] = {
         "django": {"handlers": []},
         # The access log already has a line for each 4xx response.
         "django.request": {"level": "ERROR"},
+        # At INFO, it logs every successful run of every periodic job.
+        "celery.app.trace": {"level": "WARNING"},
     },
 }
