@@ -5,7 +5,7 @@ import Music from 'lucide-react-native/icons/music';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { AppText, Icon } from '@/components/ui';
 import {
@@ -28,7 +28,7 @@ const PARK =
   'M252 172L316 160L321 200L254 208zM-20 255L28 250L26 310L-20 318zM155 55L224 48L226 82L156 88z';
 
 function StreetBackdrop() {
-  const { colors } = useAppTheme();
+  const { colors, scheme } = useAppTheme();
   return (
     <Svg viewBox="0 0 400 400" preserveAspectRatio="xMidYMax slice" width="100%" height="100%">
       <Defs>
@@ -37,11 +37,14 @@ function StreetBackdrop() {
           <Stop offset="1" stopColor={colors.surface} />
         </LinearGradient>
       </Defs>
-      <Rect width={400} height={400} fill={colors.control} />
+      <Rect
+        width={400}
+        height={400}
+        fill={scheme === 'dark' ? colors.surfaceMuted : colors.control}
+      />
       <Path d={PARK} fill={colors.success} opacity={0.18} />
       <Path d={SIDE_STREETS} stroke={colors.surface} strokeWidth={5} fill="none" />
       <Path d={MAIN_STREETS} stroke={colors.surface} strokeWidth={11} fill="none" />
-      <Circle cx={200} cy={250} r={165} fill={colors.brand} opacity={0.07} />
       <Rect width={400} height={400} fill="url(#fade)" />
     </Svg>
   );
@@ -128,7 +131,7 @@ const useStyles = createThemedStyles(({ shadows }) => ({
   },
   balloon: { top: '20%', right: '8%' },
   alert: { top: '38%', left: '7%', borderRadius: radii.tag },
-  event: { top: '53%', right: '6%' },
+  event: { top: '54%', right: '6%' },
   appIconShadow: { borderRadius: radii.card, boxShadow: shadows.accent },
   appIcon: { width: APP_ICON_SIZE, height: APP_ICON_SIZE, borderRadius: radii.card },
 }));

@@ -4,8 +4,10 @@ import Bell from 'lucide-react-native/icons/bell';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { ListRow, Notice, OfflineNotice, RowGroup } from '@/components/ui';
+import { ListRow, Notice, OfflineNotice, RowGroup, Skeleton, SkeletonBlock } from '@/components/ui';
+import { radii, spacing } from '@/core/theme';
 import { useOpenOperatorLink, useViewerQuery } from '@/features/auth';
 import type { Me } from '@/services/me';
 
@@ -48,3 +50,15 @@ export function MemberSettings({ viewer }: { viewer: Me }) {
     </>
   );
 }
+
+export function MemberSettingsSkeleton() {
+  return (
+    <Skeleton style={styles.skeleton}>
+      <SkeletonBlock height={88} borderRadius={radii.card} />
+      <SkeletonBlock height={158} borderRadius={radii.card} />
+      <SkeletonBlock height={210} borderRadius={radii.card} />
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { gap: spacing.lg } });

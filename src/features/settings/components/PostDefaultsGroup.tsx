@@ -25,6 +25,9 @@ export function PostDefaultsGroup({ viewer }: { viewer: Me }) {
         onValueChange={setAnonymous}
       />
       <View style={styles.location}>
+        <AppText variant="bodyMedium" aria-hidden>
+          {t('defaults.location')}
+        </AppText>
         <SegmentedControl
           label={t('defaults.location')}
           options={[

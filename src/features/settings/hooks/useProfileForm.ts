@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { requestConfirmation } from '@/components/ui';
+import { useDiscardConfirmation } from '@/components/ui';
 import { RequestError } from '@/core/network';
 import { countCodePoints } from '@/core/text';
 import { describeError, describeErrorCode } from '@/i18n';
@@ -36,23 +35,13 @@ interface ProfileForm {
 export function useProfileForm(viewer: Me): ProfileForm {
   const { t } = useTranslation('settings');
   const { toast } = useAdapters();
-  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { control, formState, handleSubmit, reset, setError } = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: { displayName: viewer.displayName },
   });
   const { isDirty, isSubmitting } = formState;
-
-  usePreventRemove(isDirty, async ({ data }) => {
-    const isConfirmed = await requestConfirmation({
-      title: t('profile.discardTitle'),
-      message: t('profile.discardMessage'),
-      confirmLabel: t('profile.discard'),
-      cancelLabel: t('profile.keepEditing'),
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
+  useDiscardConfirmation(isDirty);
 
   const saveProfile = async (values: ProfileValues) => {
     try {

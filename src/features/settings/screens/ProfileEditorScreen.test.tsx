@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMe } from '@test/builders/account';
-import { getRequestBodies, mockApi } from '@test/mockApi';
+import { getRequestBodies, getRequests, mockApi } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
 
 import { ProfileEditorScreen } from './ProfileEditorScreen';
@@ -62,7 +62,7 @@ it('asks before discarding an unsaved name', async () => {
   await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled());
   await pressButton('Back');
 
-  expect(await screen.findByText('Discard your new name?')).toBeOnTheScreen();
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('uploads a photo from the library', async () => {
@@ -77,13 +77,25 @@ it('uploads a photo from the library', async () => {
   expect(await screen.findByRole('button', { name: 'Change photo' })).toBeOnTheScreen();
 });
 
+it('uploads the same photo on Retry', async () => {
+  const { adapters } = await renderProfile();
+  mockApi.onPut('/me/avatar').networkError();
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
+
+  await pressButton('Retry');
+
+  await waitFor(() => expect(getRequests('put', '/me/avatar')).toHaveLength(2));
+  expect(adapters.photoPicker.pickPhotos).toHaveBeenCalledTimes(1);
+});
+
 it('removes the photo', async () => {
   await renderProfile(buildMe({ avatarUrl: AVATAR_URL }));
   mockApi.onDelete('/me/avatar').reply(200, buildMe());
   mockApi.onGet('/me').reply(200, buildMe());
 
   await pressButton('Change photo');
-  await pressButton('Remove photo');
+  await pressButton('Remove');
 
   expect(await screen.findByRole('button', { name: 'Add photo' })).toBeOnTheScreen();
 });

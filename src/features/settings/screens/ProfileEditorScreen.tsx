@@ -48,7 +48,7 @@ function ProfileEditor({ viewer }: { viewer: Me }) {
         hint={t('profile.nameHint')}
         maxCodePoints={MAX_DISPLAY_NAME_LENGTH}
         autoCapitalize="words"
-        autoComplete="name-given"
+        autoComplete="given-name"
         returnKeyType="done"
         onSubmitEditing={submit}
       />

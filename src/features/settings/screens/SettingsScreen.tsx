@@ -5,7 +5,7 @@ import { useSessionUserId } from '@/core/session';
 
 import { AboutGroup } from '../components/AboutGroup';
 import { GuestCard } from '../components/AccountCard';
-import { MemberSettings } from '../components/MemberSettings';
+import { MemberSettings, MemberSettingsSkeleton } from '../components/MemberSettings';
 import { SessionGroup } from '../components/SessionGroup';
 import { ViewerGate } from '../components/ViewerGate';
 
@@ -17,7 +17,9 @@ export function SettingsScreen() {
       <ScreenHeader title={t('title')} />
       <ScreenBody>
         {isMember ? (
-          <ViewerGate>{(viewer) => <MemberSettings viewer={viewer} />}</ViewerGate>
+          <ViewerGate skeleton={<MemberSettingsSkeleton />}>
+            {(viewer) => <MemberSettings viewer={viewer} />}
+          </ViewerGate>
         ) : (
           <GuestCard />
         )}
