@@ -28,7 +28,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testMatch: '*.shots.ts', use: { deviceScaleFactor: 1.5 } },
+    {
+      name: 'screenshots',
+      testMatch: '*.shots.ts',
+      use: { deviceScaleFactor: 1.5, contextOptions: { reducedMotion: 'reduce' } },
+    },
   ],
   webServer: [
     {

@@ -6,8 +6,11 @@ export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 
-const ENV_FILE = path.join(ROOT_DIRECTORY, '.env');
-if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
+// Django reads server/.env too. A variable that is already set is not overwritten.
+for (const directory of [ROOT_DIRECTORY, SERVER_DIRECTORY]) {
+  const envFile = path.join(directory, '.env');
+  if (existsSync(envFile)) process.loadEnvFile(envFile);
+}
 
 const readPort = (name: string, defaultPort: number): number =>
   Number(process.env[name] || defaultPort);

@@ -42,12 +42,17 @@ async function checkAccessibility(page: Page, fileName: string) {
 
 /** Writes `name`-light.png and `name`-dark.png, and with `small`, `name`-small.png at 320×568. */
 export async function captureScreen(page: Page, name: string, { small = false } = {}) {
+  // Both images come before the slow axe runs, which a transient state might not outlast.
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     await writeSettledFrame(page, `${name}-${colorScheme}`);
-    await checkAccessibility(page, `${name}-${colorScheme}`);
   }
+  await checkAccessibility(page, `${name}-dark`);
   await page.emulateMedia({ colorScheme: 'light' });
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+  await checkAccessibility(page, `${name}-light`);
   if (small) {
     const viewport = page.viewportSize()!;
     await page.setViewportSize(SMALL_PHONE);
