@@ -1,0 +1,10 @@
+import { AppText } from '@/components/ui';
+
+export function FieldError({ message }: { message: string | undefined }) {
+  if (!message) return null;
+  return (
+    <AppText variant="meta" color="danger" role="alert">
+      {message}
+    </AppText>
+  );
+}
