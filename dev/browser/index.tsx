@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '@/App';
 import type { Adapters } from '@/platform';
 
+import { createFakeBilling } from '../fakes/billing';
 import { browserAuthBrowser } from './adapters/authBrowser';
 import { BrowserDateTimeField } from './adapters/BrowserDateTimeField';
 import { browserCalendar } from './adapters/calendar';
@@ -29,6 +30,7 @@ const adapters: Adapters = {
   calendar: browserCalendar,
   DateTimeField: BrowserDateTimeField,
   toast: browserToast,
+  billing: createFakeBilling(apiBaseUrl),
 };
 
 function PreviewApp() {

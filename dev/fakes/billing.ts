@@ -10,7 +10,8 @@ import { getSubscriptionKey, type StoredSubscription } from './billingStorage';
 const PRICE_LABEL = '€9.99';
 const PERIOD_MS = 30 * 24 * 3_600_000;
 
-const getStorageKey = () => getSubscriptionKey(useSessionStore.getState().credentials?.userId ?? '');
+const getStorageKey = () =>
+  getSubscriptionKey(useSessionStore.getState().credentials?.userId ?? '');
 
 async function getStatus(): Promise<BillingStatus> {
   const storedText = await AsyncStorage.getItem(getStorageKey());

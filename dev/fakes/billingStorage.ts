@@ -5,4 +5,5 @@ export interface StoredSubscription {
   isCancelled: boolean;
 }
 
-export const getSubscriptionKey = (userId: string): string => `hereabouts.dev.subscription.${userId}`;
+export const getSubscriptionKey = (userId: string): string =>
+  `hereabouts.dev.subscription.${userId}`;

@@ -41,6 +41,12 @@ class Business(models.Model):
 
     class Meta:
         verbose_name_plural = "businesses"
+        # Every post query excludes the hidden businesses.
+        indexes = (
+            models.Index(
+                name="business_hidden", fields=("id",), condition=models.Q(hidden_at__isnull=False)
+            ),
+        )
 
     def __str__(self) -> str:
         return self.name

@@ -4,6 +4,7 @@ export * from './Button';
 export * from './Card';
 export * from './Chip';
 export * from './CountBadge';
+export * from './FloatingToolbar';
 export * from './FormTextField';
 export * from './GradientFill';
 export * from './Icon';

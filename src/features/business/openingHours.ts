@@ -51,7 +51,10 @@ export function suggestNextInterval(intervals: OpeningInterval[]): OpeningInterv
 export const closesNextDay = ({ open, close }: OpeningInterval): boolean => close <= open;
 
 export function isAllDay(intervals: OpeningInterval[]): boolean {
-  return intervals.length === 1 && intervals.every(({ open, close }) => open === '00:00' && close === open);
+  return (
+    intervals.length === 1 &&
+    intervals.every(({ open, close }) => open === '00:00' && close === open)
+  );
 }
 
 export function hasOverlap(intervals: OpeningInterval[]): boolean {

@@ -28,7 +28,10 @@ export interface Billing {
   runAction: (action: BillingAction) => void;
 }
 
-async function runStoreAction(service: BillingService, action: BillingAction): Promise<BillingOutcome> {
+async function runStoreAction(
+  service: BillingService,
+  action: BillingAction,
+): Promise<BillingOutcome> {
   if (action === 'purchase') return service.purchase().catch(() => 'failed');
   return service.restore().then(
     ({ state }) => (state === 'active' || state === 'cancelled' ? 'restored' : 'nothingToRestore'),
@@ -57,5 +60,10 @@ export function useBilling(): Billing | null {
     },
   });
   if (!service) return null;
-  return { statusQuery, pendingAction: isPending ? variables : null, outcome: data, runAction: mutate };
+  return {
+    statusQuery,
+    pendingAction: isPending ? variables : null,
+    outcome: data,
+    runAction: mutate,
+  };
 }

@@ -9,5 +9,7 @@ export function useContactAction(): { label: string; onPress: () => void } | und
   const { t } = useTranslation('business');
   const openUrl = useOpenUrl();
   const { data: config } = useQuery(configQuery);
-  return config && { label: t('contactUs'), onPress: () => openUrl(`mailto:${config.contactEmail}`) };
+  return (
+    config && { label: t('contactUs'), onPress: () => openUrl(`mailto:${config.contactEmail}`) }
+  );
 }

@@ -32,7 +32,10 @@ export function BusinessHeading({ business }: { business: Business }) {
       {!!(status ?? distance) && (
         <AppText color="textMuted">
           {!!status && (
-            <AppText variant="bodyStrong" color={business.openStatus?.isOpen ? 'success' : 'danger'}>
+            <AppText
+              variant="bodyStrong"
+              color={business.openStatus?.isOpen ? 'success' : 'danger'}
+            >
               {status}
             </AppText>
           )}

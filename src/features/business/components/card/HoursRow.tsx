@@ -30,7 +30,11 @@ export function HoursRow({ hours, timeZone }: Pick<Business, 'hours' | 'timeZone
           icon={Clock}
           label={label}
           trailing={
-            <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={iconSizes.medium} color="textMuted" />
+            <Icon
+              icon={isExpanded ? ChevronUp : ChevronDown}
+              size={iconSizes.medium}
+              color="textMuted"
+            />
           }
         />
       </Touchable>

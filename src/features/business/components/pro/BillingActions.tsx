@@ -38,8 +38,12 @@ export function BillingActions({ billing, state }: BillingActionsProps) {
 
   if (!statusQuery.data) {
     if (statusQuery.isFetching) {
- return <Skeleton><SkeletonBlock height={BUTTON_SKELETON_HEIGHT} borderRadius={radii.card} /></Skeleton>;
-}
+      return (
+        <Skeleton>
+          <SkeletonBlock height={BUTTON_SKELETON_HEIGHT} borderRadius={radii.card} />
+        </Skeleton>
+      );
+    }
     return (
       <Notice
         icon={CircleAlert}

@@ -3,7 +3,16 @@ import Info from 'lucide-react-native/icons/info';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Icon, ListRow, Notice, OfflineNotice, RowGroup, ScreenBody, StateView } from '@/components/ui';
+import {
+  AppText,
+  Icon,
+  ListRow,
+  Notice,
+  OfflineNotice,
+  RowGroup,
+  ScreenBody,
+  StateView,
+} from '@/components/ui';
 
 import { useBilling } from '../../hooks/useBilling';
 import { useContactAction } from '../../hooks/useContactAction';
