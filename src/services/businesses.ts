@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { uploadForm, apiClient, queryClient } from '@/core/network';
+import { uploadForm, apiClient, queryClient, uploadForm } from '@/core/network';
 
 import type { ApiSchemas } from './types';
 
