@@ -17,17 +17,18 @@ from dev.town.geography import Town, load_features
 from dev.town.pictures import get_alt_text, render_picture
 from dev.town.seeding.community import Residents, get_circle_id
 from posts.choices import PostKind, PostStatus
+from posts.grid import list_cells_in_radius
 from posts.models import Post
 from posts.services.creation import create_post
 from posts.services.deletion import delete_post
 from posts.services.photos import add_photo
 
 IDEMPOTENCY_KEY_PREFIX = "sample:"
-SCATTER_RADIUS_METERS = 45
+SCATTER_SPACING_METERS = 42
+SCATTER_SHRINK_FACTOR = 0.8
 TRUE_POINT_OFFSET_METERS = 200
-# Successive multiples of these spread points evenly over a disc, without a random generator.
+# Successive multiples of this angle spread points evenly over a disc, without a random generator.
 GOLDEN_ANGLE_RADIANS = math.pi * (3 - math.sqrt(5))
-RADIUS_STEP = math.sqrt(2)
 
 _IS_SAMPLE = Q(idempotency_key__startswith=IDEMPOTENCY_KEY_PREFIX)
 
@@ -43,11 +44,14 @@ def delete_sample_posts(businesses: list[Business]) -> None:
     posts.delete()
 
 
-def seed_post(town: Town, residents: Residents, sample: SamplePost, index: int) -> Post:
+def seed_post(
+    town: Town, residents: Residents, sample: SamplePost, index: int, spot_index: int
+) -> Post:
+    """`spot_index` counts the earlier posts that have the same `at`."""
     now = timezone.now()
     author = residents[sample.author]
     publish_time = now - timedelta(minutes=sample.age_minutes)
-    east_meters, north_meters = _get_offset(sample, index)
+    east_meters, north_meters = _get_offset(town, sample, spot_index)
     point = town.get_point((east_meters, north_meters))
     kind = PostKind.EVENT if sample.event else PostKind.ALERT if sample.alert else PostKind.BALLOON
 
@@ -83,13 +87,19 @@ def seed_post(town: Town, residents: Residents, sample: SamplePost, index: int) 
     return post
 
 
-def _get_offset(sample: SamplePost, index: int) -> Offset:
+def _get_offset(town: Town, sample: SamplePost, spot_index: int) -> Offset:
+    """Scatters the posts of a landmark on a spiral, within the landmark's heat spot cell."""
     if not isinstance(sample.at, str):
         return sample.at
     east_meters, north_meters = load_features()[sample.at].offsets[0]
-    radius = SCATTER_RADIUS_METERS * math.sqrt(index * RADIUS_STEP % 1)
-    angle = index * GOLDEN_ANGLE_RADIANS
-    return east_meters + radius * math.cos(angle), north_meters + radius * math.sin(angle)
+    landmark_cells = list_cells_in_radius(town.get_point((east_meters, north_meters)), 0)
+    radius = SCATTER_SPACING_METERS * math.sqrt(spot_index)
+    angle = spot_index * GOLDEN_ANGLE_RADIANS
+    while True:
+        offset = east_meters + radius * math.cos(angle), north_meters + radius * math.sin(angle)
+        if list_cells_in_radius(town.get_point(offset), 0) == landmark_cells:
+            return offset
+        radius *= SCATTER_SHRINK_FACTOR
 
 
 def _build_event(town: Town, sample: SampleEvent, now: datetime) -> dict[str, Any]:

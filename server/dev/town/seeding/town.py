@@ -29,8 +29,10 @@ def seed_town(town: Town) -> int:
     for circle in content.circles:
         community.seed_circle(town, residents, circle)
 
-    for index, sample in enumerate(content.posts):
-        post = seed_post(town, residents, sample, index)
+    posts = content.posts
+    for index, sample in enumerate(posts):
+        spot_index = sum(earlier.at == sample.at for earlier in posts[:index])
+        post = seed_post(town, residents, sample, index, spot_index)
         seed_reactions(town, post, sample, community.list_supporters(residents, post.author))
         seed_messages(residents, post.id, post.publish_at, sample.replies)
     for business in businesses:
@@ -39,4 +41,4 @@ def seed_town(town: Town) -> int:
     if settings.DIRECT_MESSAGES_ENABLED:
         for thread in content.direct_threads:
             seed_direct_thread(residents, thread)
-    return len(content.posts)
+    return len(posts)

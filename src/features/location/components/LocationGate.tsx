@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText, Screen, TabHeader } from '@/components/ui';
 import type { GeoPoint } from '@/core/geo';
 import { spacing, useAppTheme } from '@/core/theme';
+import { AccountButton } from '@/features/auth';
 
 import { useForegroundPosition } from '../hooks/usePositionReader';
 import { useViewerArea } from '../hooks/useViewerArea';
@@ -52,7 +53,11 @@ function AreaChooser() {
   const { t } = useTranslation('location');
   return (
     <Screen>
-      <TabHeader title={t('chooser.title')} subtitle={t('chooser.subtitle')} />
+      <TabHeader
+        title={t('chooser.title')}
+        subtitle={t('chooser.subtitle')}
+        trailing={<AccountButton />}
+      />
       <PlaceSearch>
         <AreaOptions />
       </PlaceSearch>

@@ -102,7 +102,7 @@ export function NeighbourhoodIllustration() {
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   frame: {
     flex: 1,
-    minHeight: 180,
+    minHeight: 170,
     marginBottom: spacing.sm,
     overflow: 'hidden',
     borderRadius: radii.sheet,

@@ -33,7 +33,7 @@ interface PlaceSearchProps {
 /** A search field with its results. The selected place is remembered as the last search. */
 export function PlaceSearch({ onSelect, onBack, origin, children }: PlaceSearchProps) {
   const { t } = useTranslation(['location', 'common']);
-  const { center } = useViewerArea();
+  const { center, position } = useViewerArea();
   const recentPlaces = useRecentPlacesStore((state) => state.places);
   const { text, setText, hasText, searchedText, query, isCurrent } = usePlaceSearch(
     origin ?? center,
@@ -54,7 +54,7 @@ export function PlaceSearch({ onSelect, onBack, origin, children }: PlaceSearchP
 
   const renderSuggestions = (): ReactNode => {
     if (recentPlaces.length > 0) {
-      return <RecentPlaces places={recentPlaces} origin={center} onSelect={selectPlace} />;
+      return <RecentPlaces places={recentPlaces} origin={position} onSelect={selectPlace} />;
     }
     if (children) return null;
     return <StateView icon={Compass} title={t('search.hintTitle')} message={t('search.hint')} />;
@@ -65,7 +65,7 @@ export function PlaceSearch({ onSelect, onBack, origin, children }: PlaceSearchP
       return <QueryFallback query={query} skeleton={<PlaceListSkeleton />} />;
     }
     if (query.data.length > 0) {
-      return <PlaceList places={query.data} origin={center} onSelect={selectPlace} />;
+      return <PlaceList places={query.data} origin={position} onSelect={selectPlace} />;
     }
     return (
       <StateView

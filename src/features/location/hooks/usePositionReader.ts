@@ -4,6 +4,7 @@ import { useCallback, useEffect } from 'react';
 import { useAdapters, type LocationAdapter } from '@/platform';
 
 import {
+  areaRestoration,
   recordMissingPermission,
   recordPosition,
   recordPositionTimeout,
@@ -15,6 +16,7 @@ async function updatePosition(
   location: LocationAdapter,
   { mayPrompt }: { mayPrompt: boolean },
 ): Promise<PositionReading | null> {
+  await areaRestoration;
   let permission = await location.getPermissionStatus();
   if (permission !== 'granted' && mayPrompt) permission = await location.requestPermission();
   if (permission !== 'granted') {
@@ -23,8 +25,7 @@ async function updatePosition(
   }
 
   if (!useAreaStore.getState().position) useAreaStore.setState({ status: 'locating' });
-  // The read rejects when the device's location services are off, which is no different here.
-  const position = await location.readPosition().catch(() => null);
+  const position = await location.readPosition();
   if (!position) {
     recordPositionTimeout();
     return null;
@@ -46,15 +47,12 @@ export function usePositionReader(): () => Promise<PositionReading | null> {
 /** Reads the position on mount and on each return to the foreground. It never prompts. */
 export function useForegroundPosition(): void {
   const { location } = useAdapters();
-  const isRestored = useAreaStore((state) => state.isRestored);
 
   useEffect(() => {
-    // An earlier update would overwrite the persisted area before it is read.
-    if (!isRestored) return undefined;
     const refreshPosition = (): void => void updatePosition(location, { mayPrompt: false });
     if (!useAreaStore.getState().position) refreshPosition();
     return focusManager.subscribe((isFocused) => {
       if (isFocused) refreshPosition();
     });
-  }, [isRestored, location]);
+  }, [location]);
 }

@@ -25,7 +25,6 @@ export interface PositionReading {
 }
 
 interface AreaState {
-  isRestored: boolean;
   status: PositionStatus;
   position: GeoPoint | null;
   /** Follows `position`, and is persisted so that an offline start finds its cached posts. */
@@ -34,10 +33,16 @@ interface AreaState {
   lastPlace: ChosenPlace | null;
 }
 
+let markRestored: () => void;
+
+/** Resolves once the persisted area is read. An earlier update would be overwritten by it. */
+export const areaRestoration = new Promise<void>((resolve) => {
+  markRestored = resolve;
+});
+
 export const useAreaStore = create<AreaState>()(
   persist(
     (): AreaState => ({
-      isRestored: false,
       status: 'locating',
       position: null,
       positionCenter: null,
@@ -47,14 +52,10 @@ export const useAreaStore = create<AreaState>()(
       name: 'hereabouts.area',
       storage: createJSONStorage(() => AsyncStorage),
       partialize: ({ positionCenter, lastPlace }) => ({ positionCenter, lastPlace }),
-      onRehydrateStorage: () => markRestored,
+      onRehydrateStorage: () => () => markRestored(),
     },
   ),
 );
-
-function markRestored(): void {
-  useAreaStore.setState({ isRestored: true });
-}
 
 /** Offline, the centre stays on the area whose posts are cached. */
 function moveCenterToPosition(): void {
