@@ -57,9 +57,12 @@ export function formatNumber(value: number): string {
 /** "180 m" to the nearest 10 m, or "1.5 km". */
 export function formatMeters(meters: number): string {
   const roundedMeters = Math.max(10, Math.round(meters / 10) * 10);
+  const kilometers = meters / 1000;
   return roundedMeters < 1000
     ? i18n.t('units.meters', { value: formatNumber(roundedMeters) })
-    : i18n.t('units.kilometers', { value: formatNumber(meters / 1000) });
+    : i18n.t('units.kilometers', {
+        value: formatNumber(kilometers < 100 ? kilometers : Math.round(kilometers)),
+      });
 }
 
 /** "45 s", "8 min", "9 h" or "3 days". */

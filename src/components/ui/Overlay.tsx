@@ -1,6 +1,7 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useId, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
 
 interface OverlayProps {
   label: string;
@@ -9,11 +10,25 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+const useOverlayStack = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/** Two modal siblings would hide each other from a screen reader, so only the top one is modal. */
+function useIsCovered(): boolean {
+  const id = useId();
+  useEffect(() => {
+    useOverlayStack.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () =>
+      useOverlayStack.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+  return useOverlayStack(({ ids }) => ids.slice(0, -1).includes(id));
+}
+
 /**
  * Covers the window, above every screen, while mounted. Unlike the native Modal, it can open over
  * another overlay on iOS, and it leaves toasts visible.
  */
 export function Overlay({ label, onRequestClose, children }: OverlayProps) {
+  const isCovered = useIsCovered();
   const handleBackPress = useEffectEvent(() => {
     onRequestClose();
     return true;
@@ -28,7 +43,8 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps) {
     <Portal>
       <View
         role="dialog"
-        aria-modal
+        aria-modal={!isCovered}
+        aria-hidden={isCovered}
         aria-label={label}
         onAccessibilityEscape={onRequestClose}
         style={StyleSheet.absoluteFill}

@@ -10,6 +10,7 @@ import { PostList } from '@/features/nearby';
 
 import { toExploreTarget, type ExploreTarget } from '../target';
 import { ExploreBar, type ExploreView } from './ExploreBar';
+import { SearchedPlaceMarker } from './SearchedPlaceMarker';
 
 interface ExploredAreaProps extends ExploreTarget {
   onChangeTarget: (target: ExploreTarget) => void;
@@ -42,7 +43,9 @@ export function ExploredArea({ center, name, isHeatSpot, onChangeTarget }: Explo
           header={bar}
           focusPoint={isHeatSpot ? center : undefined}
           onExplore={onChangeTarget}
-        />
+        >
+          {!!name && <SearchedPlaceMarker point={center} name={name} />}
+        </PostMap>
       ) : (
         <PostList {...areaProps} header={<View style={styles.listHeader}>{bar}</View>} />
       )}

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMe } from '@test/builders/account';
-import { buildMapContent, buildMarker } from '@test/builders/map';
+import { buildHeatSpot, buildMapContent, buildMarker } from '@test/builders/map';
 import { buildPage } from '@test/builders/page';
 import { buildPlace } from '@test/builders/place';
 import { buildPost } from '@test/builders/post';
@@ -13,9 +13,11 @@ import { ExploreScreen } from './ExploreScreen';
 
 const CENTER = { lat: 48.3, lng: 11.4 };
 
-function renderExplore(params, { isEmpty = false } = {}) {
+function renderExplore(params, { isEmpty = false, heatSpots = [] } = {}) {
   const marker = buildMarker({ displayLat: CENTER.lat, displayLng: CENTER.lng });
-  mockApi.onGet('/map').reply(200, buildMapContent({ markers: isEmpty ? [] : [marker] }));
+  mockApi
+    .onGet('/map')
+    .reply(200, buildMapContent({ markers: isEmpty ? [] : [marker], heatSpots }));
   mockApi
     .onGet('/posts')
     .reply(200, buildPage(isEmpty ? [] : [buildPost({ text: 'Free boxes', distanceMeters: 40 })]));
@@ -35,6 +37,12 @@ it("shows the map at the searched place, with the viewer's radius", async () => 
 
   await expectLatestRequest('/map', { ...CENTER, radiusKm: 3 });
   expect(await screen.findByRole('button', { name: /bike repair/ })).toBeOnTheScreen();
+});
+
+it('marks the searched place on the map', async () => {
+  await renderExplore({ center: CENTER, name: 'Harwell' });
+
+  expect(await screen.findByRole('img', { name: 'Harwell' })).toBeOnTheScreen();
 });
 
 it('lists the posts around the same centre', async () => {
@@ -59,7 +67,7 @@ it.each([false, true])('offers no posting on the map or the list (empty: %s)', a
 });
 
 it('opens a heat spot at street level', async () => {
-  await renderExplore({ center: CENTER, isHeatSpot: true });
+  await renderExplore({ center: CENTER, isHeatSpot: true }, { heatSpots: [buildHeatSpot(CENTER)] });
 
   await waitFor(() => expect(getRequests('get', '/map').at(-1)?.params.bbox).toBeDefined());
   expect(getCamera().center).toEqual(CENTER);
@@ -78,6 +86,7 @@ it('moves to another searched place', async () => {
 it('moves the centre from the banner after a pan beyond the radius', async () => {
   const farPoint = { lat: 48.5, lng: 11.4 };
   await renderExplore({ center: CENTER, name: 'Harwell' });
+  await expectLatestRequest('/map', { radiusKm: 3 });
   fireEvent(
     screen.getByTestId('map-surface'),
     'cameraIdle',

@@ -71,7 +71,7 @@ function PointPicker({
   ];
 
   return (
-    <View style={styles.picker} aria-hidden={isSearching}>
+    <View style={styles.picker}>
       <View style={styles.mapArea}>
         <MapSurface
           {...mapProps}

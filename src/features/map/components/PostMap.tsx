@@ -37,6 +37,8 @@ interface PostMapProps {
   onExplore?: (target: { center: GeoPoint; isHeatSpot?: boolean }) => void;
   onCreatePost?: () => void;
   onRecenter?: () => void;
+  /** Further `MapSurface.Marker` elements. */
+  children?: ReactNode;
 }
 
 /** The live map of one area with its controls. It fills its parent. */
@@ -50,6 +52,7 @@ export function PostMap({
   onExplore,
   onCreatePost,
   onRecenter,
+  children,
 }: PostMapProps) {
   const { t } = useTranslation('map');
   const { MapSurface } = useAdapters();
@@ -115,6 +118,7 @@ export function PostMap({
         onCameraIdle={setCamera}
         style={StyleSheet.absoluteFill}
       >
+        {children}
         <MarkerLayer
           markers={markers}
           heatSpots={heatSpots}
