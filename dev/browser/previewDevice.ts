@@ -3,7 +3,8 @@ import type { PermissionStatus } from '@/platform';
 /** The state of the simulated phone. End-to-end tests write it before the page loads. */
 export interface PreviewDevice {
   apiPort: string;
-  position: { lat: number; lng: number };
+  /** Null simulates a timeout. */
+  position: { lat: number; lng: number } | null;
   locationPermission: PermissionStatus;
   /** The answer to the next location prompt. */
   locationAnswer: 'granted' | 'denied';

@@ -29,3 +29,9 @@ test('location coarse', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: /Gas leak/ })).toBeVisible();
   await captureScreen(page, 'location-coarse');
 });
+
+test('location timeout', async ({ openApp }) => {
+  const page = await openApp({ position: null });
+  await expect(page.getByText(/We couldn't find you/)).toBeVisible();
+  await captureScreen(page, 'location-timeout');
+});

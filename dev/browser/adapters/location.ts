@@ -14,6 +14,8 @@ export const browserLocation: LocationAdapter = {
 
   async readPosition() {
     const { locationPermission, position, isLocationCoarse } = readPreviewDevice();
-    return locationPermission === 'granted' ? { ...position, isCoarse: isLocationCoarse } : null;
+    return locationPermission === 'granted' && position
+      ? { ...position, isCoarse: isLocationCoarse }
+      : null;
   },
 };
