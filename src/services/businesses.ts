@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { uploadForm, apiClient, queryClient, uploadForm } from '@/core/network';
+import { apiClient, queryClient, uploadForm } from '@/core/network';
 
 import type { ApiSchemas } from './types';
 
