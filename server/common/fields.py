@@ -13,6 +13,9 @@ WHITESPACE_CHARACTERS = (
     "\u2028\u2029\u202f\u205f\u3000\ufeff"
 )
 
+# PostgreSQL raises an error when a product of smaller numbers underflows.
+MIN_FLOAT_MAGNITUDE = 1e-50
+
 _get_time_zone_names = cache(available_timezones)
 
 
@@ -40,7 +43,7 @@ class FiniteFloatField(serializers.FloatField):
         value = super().to_internal_value(data)
         if isinstance(data, bool) or not math.isfinite(value):
             self.fail("invalid")
-        return value
+        return value if abs(value) >= MIN_FLOAT_MAGNITUDE else 0.0
 
 
 class LatitudeField(FiniteFloatField):
