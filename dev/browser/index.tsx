@@ -30,7 +30,7 @@ const adapters: Adapters = {
   calendar: browserCalendar,
   DateTimeField: BrowserDateTimeField,
   toast: browserToast,
-  billing: createFakeBilling(apiBaseUrl),
+  billing: readPreviewDevice().hasBilling ? createFakeBilling(apiBaseUrl) : undefined,
 };
 
 function PreviewApp() {

@@ -11,6 +11,8 @@ export interface PreviewDevice {
   isLocationCoarse: boolean;
   isCameraDenied: boolean;
   isCalendarDenied: boolean;
+  /** False shows the Pro screen as the production entry does. */
+  hasBilling: boolean;
 }
 
 export const STORAGE_KEYS = {
@@ -29,6 +31,7 @@ const DEFAULT_DEVICE: PreviewDevice = {
   isLocationCoarse: false,
   isCameraDenied: false,
   isCalendarDenied: false,
+  hasBilling: true,
 };
 
 function readOverrides(): Partial<PreviewDevice> {
