@@ -33,7 +33,7 @@ test('map', async ({ openApp }) => {
 test('map heat spot and street zoom', async ({ openApp }) => {
   const page = await openTownMap(openApp);
   await page
-    .getByRole('button', { name: /balloons here/ })
+    .getByRole('button', { name: /^2\d balloons here/ })
     .first()
     .dispatchEvent('click');
   await captureScreen(page, 'map-heat-spot');

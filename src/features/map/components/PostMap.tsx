@@ -16,6 +16,7 @@ import { useMapCircles } from '../hooks/useMapCircles';
 import { useMapContent } from '../hooks/useMapContent';
 import { useMarkerSelection } from '../hooks/useMarkerSelection';
 import { formatRadius, METERS_PER_KILOMETER } from '../radius';
+import { HeaderFade } from './HeaderFade';
 import { HeatSpotSheet } from './HeatSpotSheet';
 import { BOTTOM_BAR_HEIGHT, MapBottomBar } from './MapBottomBar';
 import { MapFilterRow } from './MapFilterRow';
@@ -134,6 +135,7 @@ export function PostMap({
           layout.height > 0 && setHeaderHeight(layout.height)
         }
       >
+        <HeaderFade />
         {header}
         <MapFilterRow />
       </View>

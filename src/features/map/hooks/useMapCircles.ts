@@ -10,8 +10,7 @@ import { circlesQuery } from '@/services/circles';
 import { METERS_PER_KILOMETER } from '../radius';
 import { usePostFilterStore } from '../stores/filterStore';
 
-const RADIUS_STROKE_ALPHA_HEX = '80';
-const RADIUS_FILL_ALPHA_HEX = '08';
+const OUTLINE_ALPHA_HEX = '8c';
 
 /** The search radius, and on the Circles layer the zone of each of the viewer's circles. */
 export function useMapCircles({ lat, lng }: GeoPoint, radiusKm: number): SurfaceCircle[] {
@@ -26,14 +25,13 @@ export function useMapCircles({ lat, lng }: GeoPoint, radiusKm: number): Surface
       id: 'radius',
       center: { lat, lng },
       radiusMeters: radiusKm * METERS_PER_KILOMETER,
-      strokeColor: colors.brand + RADIUS_STROKE_ALPHA_HEX,
-      fillColor: colors.brand + RADIUS_FILL_ALPHA_HEX,
+      strokeColor: colors.brand + OUTLINE_ALPHA_HEX,
     };
     const zones = (viewerCircles ?? []).map((circle) => ({
       id: circle.id,
       center: { lat: circle.lat, lng: circle.lng },
       radiusMeters: circle.radiusKm * METERS_PER_KILOMETER,
-      strokeColor: colors.textMuted,
+      strokeColor: colors.textMuted + OUTLINE_ALPHA_HEX,
       isDashed: true,
     }));
     return [radiusCircle, ...zones];

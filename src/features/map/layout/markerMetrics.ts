@@ -8,10 +8,13 @@ export const LABEL_GAP = 6;
 export const LABEL_END_PADDING = 12;
 export const TAIL_HEIGHT = 7;
 
-const MAX_LINE_WIDTH = 112;
+const MAX_LINE_WIDTH = 124;
 const SINGLE_LINE_WIDTH = 100;
 /** Covers the difference between the estimate and the device's font. */
-const WIDTH_TOLERANCE_RATIO = 1.1;
+const WIDTH_TOLERANCE_RATIO = 1.06;
+
+/** At least 12 characters, and not ending in a short word such as the abbreviation "St." */
+const FIRST_SENTENCE_PATTERN = /^.{8,}?\S{4}[.!?](?= )/;
 
 const HEAT_SPOT_TIERS = [
   { minimumCount: 100, diameter: 66 },
@@ -65,12 +68,18 @@ function breakIntoLines(text: string): string[] {
   return [text.slice(0, breakIndex), text.slice(breakIndex).trim()].filter((line) => line !== '');
 }
 
+/** A whole first sentence reads better than the start of the second. */
+function getHeadline(label: string): string {
+  const text = label.replace(/\s+/g, ' ').trim();
+  return (FIRST_SENTENCE_PATTERN.exec(text)?.[0] ?? text).replace(/([^.])\.$/, '$1');
+}
+
 const labelsByMarker = new WeakMap<MapMarker, MarkerLabel>();
 
 export function measureLabel(marker: MapMarker): MarkerLabel {
   const cachedLabel = labelsByMarker.get(marker);
   if (cachedLabel) return cachedLabel;
-  const lines = breakIntoLines(marker.label.replace(/\s+/g, ' ').trim());
+  const lines = breakIntoLines(getHeadline(marker.label));
   const lineWidth = Math.min(MAX_LINE_WIDTH, Math.max(...lines.map(estimateTextWidth)));
   const textWidth = Math.ceil(lineWidth * WIDTH_TOLERANCE_RATIO);
   const label = {
