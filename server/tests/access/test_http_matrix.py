@@ -1,0 +1,64 @@
+import re
+
+import pytest
+
+from tests.access.http_matrix import ROWS
+from tests.access.openapi import OPERATIONS
+from tests.access.scenario import ROLES
+
+
+def send_request(scenario, row, role):
+    def get_id(match):
+        resource = getattr(scenario, row.ids.get(match[1], match[1]))
+        return str(getattr(resource, "id", resource))
+
+    operation = OPERATIONS[row.operation_id]
+    url = "/api/v1" + re.sub(r"{(\w+)Id}", get_id, operation["path"])
+    data = row.data(scenario) if callable(row.data) else row.data
+    options = {"format": "multipart"} if "file" in data else {}
+    return getattr(scenario.create_client(role), operation["method"])(url, data, **options)
+
+
+def get_status(row, role):
+    return row.statuses[ROLES.index(role)]
+
+
+def test_every_operation_has_row():
+    assert {row.operation_id for row in ROWS} == set(OPERATIONS)
+
+
+def test_every_success_status_is_documented():
+    undocumented = {
+        (row.operation_id, status)
+        for row in ROWS
+        for status in row.statuses
+        if status < 400 and str(status) not in OPERATIONS[row.operation_id]["responses"]
+    }
+
+    assert undocumented == set()
+
+
+@pytest.mark.parametrize(
+    ("row", "role", "expected_status"),
+    [
+        pytest.param(row, role, status, id=f"{row.operation_id}-{role}-{status}")
+        for row in ROWS
+        for role, status in zip(ROLES, row.statuses, strict=True)
+    ],
+)
+def test_role_receives_status(scenario, row, role, expected_status):
+    response = send_request(scenario, row, role)
+
+    assert response.status_code == expected_status, response.content
+
+
+@pytest.mark.parametrize(
+    "row",
+    [row for row in ROWS if get_status(row, "owner") < 300 and get_status(row, "suspended") == 403],
+    ids=lambda row: row.operation_id,
+)
+def test_suspension_also_stops_owner(scenario, row):
+    scenario.owner.suspended_at = scenario.suspended.suspended_at
+    scenario.owner.save()
+
+    assert send_request(scenario, row, "owner").json()["code"] == "account_suspended"
