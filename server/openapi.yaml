@@ -1996,8 +1996,12 @@ paths:
       security:
       - accessToken: []
       responses:
-        '204':
-          description: No response body
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
         default:
           description: Error
           content:
@@ -2367,8 +2371,12 @@ paths:
       security:
       - accessToken: []
       responses:
-        '204':
-          description: No response body
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
         default:
           description: Error
           content:

@@ -34,7 +34,7 @@ class VoteView(APIView):
         cast_alert_vote(user=get_member(request), post_id=post_id, **values)
         return build_post_response(request, post_id)
 
-    @extend_schema(operation_id="retractAlertVote", responses=schemas.Post)
+    @extend_schema(operation_id="retractAlertVote", responses={200: schemas.Post})
     def delete(self, request: Request, post_id: UUID) -> Response:
         """Also removes the caller's sighting."""
         retract_alert_vote(user=get_member(request), post_id=post_id)

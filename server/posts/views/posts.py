@@ -93,7 +93,7 @@ class HeartView(APIView):
         add_heart(user=get_member(request), post_id=post_id)
         return build_post_response(request, post_id)
 
-    @extend_schema(operation_id="removePostHeart", responses=schemas.Post)
+    @extend_schema(operation_id="removePostHeart", responses={200: schemas.Post})
     def delete(self, request: Request, post_id: UUID) -> Response:
         remove_heart(user=get_member(request), post_id=post_id)
         return build_post_response(request, post_id)
