@@ -2246,8 +2246,12 @@ paths:
       security:
       - accessToken: []
       responses:
-        '204':
-          description: No response body
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
         default:
           description: Error
           content:

@@ -19,7 +19,7 @@ class RsvpView(APIView):
         set_rsvp(user=get_member(request), post_id=post_id, **RsvpSerializer.parse(request.data))
         return build_post_response(request, post_id)
 
-    @extend_schema(operation_id="removeRsvp", responses=schemas.Post)
+    @extend_schema(operation_id="removeRsvp", responses={200: schemas.Post})
     def delete(self, request: Request, post_id: UUID) -> Response:
         remove_rsvp(user=get_member(request), post_id=post_id)
         return build_post_response(request, post_id)
