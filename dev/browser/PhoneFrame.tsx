@@ -1,3 +1,5 @@
+import { useSyncExternalStore } from 'react';
+
 import { readPreviewDevice, updatePreviewDevice, type PreviewDevice } from './previewDevice';
 
 const LOCATION_STATES: Record<string, Partial<PreviewDevice>> = {
@@ -16,15 +18,21 @@ function getLocationStateName(): string | undefined {
   )?.[0];
 }
 
+function subscribeToStorage(listener: () => void): () => void {
+  window.addEventListener('storage', listener);
+  return () => window.removeEventListener('storage', listener);
+}
+
 /** An iframe gives the app a phone's window size, which modals and measurements depend on. */
 export function PhoneFrame() {
+  const locationStateName = useSyncExternalStore(subscribeToStorage, getLocationStateName);
   return (
     <main className="phone-frame">
       <iframe title="Hereabouts" src={window.location.href} allow="clipboard-write" />
       <label>
         Location permission{' '}
         <select
-          defaultValue={getLocationStateName()}
+          value={locationStateName}
           onChange={(event) => {
             updatePreviewDevice(LOCATION_STATES[event.target.value] ?? {});
             window.location.reload();

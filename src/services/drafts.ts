@@ -68,7 +68,14 @@ const useDraftStore = create<{ drafts: PostDraft[] }>()(
   }),
 );
 
-onSignOut(() => useDraftStore.setState({ drafts: [] }));
+async function writeDrafts(drafts: PostDraft[]): Promise<void> {
+  await useDraftStore.setState({ drafts });
+}
+
+onSignOut(() => writeDrafts([]));
+
+// The store in memory has the change, and full device storage must not block publishing.
+const ignoreStorageError = (): void => {};
 
 const listOtherDrafts = (draftId: string): PostDraft[] =>
   useDraftStore.getState().drafts.filter((draft) => draft.id !== draftId);
@@ -89,9 +96,12 @@ export function findDraft(draftId: string | undefined): PostDraft | undefined {
 
 /** Updates the store at once. Rejects if the device's storage refuses the write. */
 export async function saveDraft(draft: Omit<PostDraft, 'updatedAt'>): Promise<void> {
-  await useDraftStore.setState({
-    drafts: [{ ...draft, updatedAt: Date.now() }, ...listOtherDrafts(draft.id)],
-  });
+  await writeDrafts([{ ...draft, updatedAt: Date.now() }, ...listOtherDrafts(draft.id)]);
+}
+
+/** Freezes `draft.values` together with the request that is about to be sent. */
+export async function startSubmission(draft: Omit<PostDraft, 'updatedAt'>): Promise<void> {
+  await saveDraft(draft).catch(ignoreStorageError);
 }
 
 /** Does nothing if the draft was discarded, or its user signed out, during the request. */
@@ -100,7 +110,7 @@ export async function updateSubmission(
   submission: DraftSubmission | null,
 ): Promise<void> {
   const draft = findDraft(draftId);
-  if (draft) await saveDraft({ ...draft, submission });
+  if (draft) await saveDraft({ ...draft, submission }).catch(ignoreStorageError);
 }
 
 export async function removePhotoFiles(photos: DraftPhoto[], picker: PhotoPicker): Promise<void> {
@@ -111,6 +121,6 @@ export async function removePhotoFiles(photos: DraftPhoto[], picker: PhotoPicker
 export async function discardDraft(draftId: string, picker: PhotoPicker): Promise<void> {
   const draft = findDraft(draftId);
   if (!draft) return;
-  await useDraftStore.setState({ drafts: listOtherDrafts(draftId) });
+  await writeDrafts(listOtherDrafts(draftId)).catch(ignoreStorageError);
   await removePhotoFiles(draft.values.photos, picker);
 }

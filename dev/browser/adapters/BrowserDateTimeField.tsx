@@ -30,7 +30,7 @@ export function BrowserDateTimeField(props: DateTimeFieldProps) {
         padding: `0 ${spacing.sm}px`,
         border: 0,
         borderRadius: radii.field,
-        font: `${typography.body.fontSize}px system-ui, sans-serif`,
+        font: `${typography.body.fontSize}px Roboto, system-ui, sans-serif`,
         color: colors.text,
         background: colors.control,
       }}

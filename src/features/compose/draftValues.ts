@@ -87,7 +87,7 @@ export function hasOwnText({ text, alertType }: DraftValues): boolean {
 }
 
 export function hasDraftContent(values: DraftValues): boolean {
-  return hasOwnText(values) || values.title.trim() !== '' || values.photos.length > 0;
+  return values.text.trim() !== '' || values.title.trim() !== '' || values.photos.length > 0;
 }
 
 export function getCoverPhoto({ photos, coverPhotoId }: DraftValues): DraftPhoto | undefined {

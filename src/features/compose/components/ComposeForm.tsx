@@ -34,7 +34,7 @@ export function ComposeForm({ composer }: { composer: Composer }) {
       hasFieldErrors={form.hasErrors}
       progress={publisher.progress}
       isBusy={isBusy}
-      disabled={photoEditor.isPicking}
+      disabled={photoEditor.isPicking || (form.values.asBusiness && businessQuery.isLoading)}
       onSubmit={composer.submit}
     />
   );

@@ -33,7 +33,8 @@ export function PlacementFields({ composer }: { composer: Composer }) {
 
   const describePoint = () => {
     if (business && publication.isAtBusinessAddress) return business.address;
-    if (point) return values.placeName ?? t(`location.${values.pointSource}`);
+    if (values.pointSource === 'map') return values.placeName ?? t('location.map');
+    if (point) return t(composer.hasSavedPoint ? 'location.saved' : 'location.device');
     return t(isLocating ? 'location.locating' : 'location.missing');
   };
   const isPointFixed = !!business && values.kind === 'balloon';

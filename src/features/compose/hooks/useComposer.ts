@@ -69,6 +69,7 @@ export function useComposer(draftId: string, initialValues: DraftValues) {
     publication,
     saveStatus,
     isLocating,
+    hasSavedPoint: initialValues.point !== null,
     isBusy: form.isSubmitting || publisher.isPublishing,
     isPickingPoint,
     setIsPickingPoint,

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useAdapters } from '@/platform';
-import { discardDraft, findDraft, saveDraft } from '@/services/drafts';
+import { discardDraft, findDraft, startSubmission } from '@/services/drafts';
 import { invalidatePosts } from '@/services/postCache';
 
 import { publishDraft, type SubmittedDraft, type UploadProgress } from '../postSubmission';
@@ -38,7 +38,7 @@ export function useDraftPublisher(
 
   const mutation = useMutation({
     mutationFn: async (draft: SubmittedDraft) => {
-      await saveDraft(draft);
+      await startSubmission(draft);
       return publishDraft(draft, { photoPicker, onProgress: setProgress });
     },
     onError: (error) => {

@@ -125,6 +125,15 @@ describe('drafts', () => {
     expect(await screen.findByText('Not saved')).toBeOnTheScreen();
   });
 
+  it('publishes although the draft cannot be stored', async () => {
+    const { navigation } = await composeBalloon();
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('No space left on device'));
+
+    await publishPost();
+
+    await waitForDetail(navigation);
+  });
+
   it('offers to continue an unfinished post', async () => {
     (await composeBalloon(1)).unmount();
     await renderCompose();
