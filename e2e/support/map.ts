@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
+import { clickSlider } from './slider';
+
 const DRAG_DISTANCE = 300;
-const SLIDER_THUMB_SIZE = 20;
 const RADIUS_STEPS_KM = [0.5, 1, 1.5, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 
 export async function waitForMap(page: Page) {
@@ -11,12 +12,7 @@ export async function waitForMap(page: Page) {
 /** Taps the radius slider at `radiusKm`. */
 export async function selectRadius(page: Page, radiusKm: number) {
   const slider = page.getByRole('slider', { name: 'Radius' }).last();
-  await slider.hover();
-  const { width, height } = (await slider.boundingBox())!;
-  const fraction = RADIUS_STEPS_KM.indexOf(radiusKm) / (RADIUS_STEPS_KM.length - 1);
-  await slider.click({
-    position: { x: SLIDER_THUMB_SIZE / 2 + fraction * (width - SLIDER_THUMB_SIZE), y: height / 2 },
-  });
+  await clickSlider(slider, RADIUS_STEPS_KM.indexOf(radiusKm) / (RADIUS_STEPS_KM.length - 1));
   await expect(slider).toHaveAttribute('aria-valuetext', `${radiusKm} km`);
 }
 
