@@ -6,6 +6,7 @@ import { ConfirmationHost } from '@/components/ui';
 import { useSessionStore } from '@/core/session';
 import { useRealtimeUpdates } from '@/features/chat';
 import { ReportOfferHost } from '@/features/moderation';
+import { useNotificationUpdates } from '@/features/notifications';
 import { CoverTransitionHost } from '@/features/posts';
 
 function useSignInOnExpiry(): void {
@@ -20,6 +21,7 @@ function useSignInOnExpiry(): void {
 export function RootLayout({ children }: { children: ReactNode }) {
   useSignInOnExpiry();
   useRealtimeUpdates();
+  useNotificationUpdates();
   return (
     <PortalProvider>
       {children}

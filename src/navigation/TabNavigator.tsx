@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { DirectThreadsScreen, useDirectMessagesEnabled } from '@/features/chat';
 import { CirclesTabScreen } from '@/features/circles';
 import { MapTabScreen } from '@/features/map';
 import { NearbyScreen } from '@/features/nearby';
@@ -12,6 +13,7 @@ export const TabNavigator = createBottomTabNavigator({
   screens: {
     Map: { screen: MapTabScreen, linking: '' },
     Nearby: { screen: NearbyScreen, linking: 'nearby' },
+    Messages: { screen: DirectThreadsScreen, linking: 'messages', if: useDirectMessagesEnabled },
     Circles: { screen: CirclesTabScreen, linking: 'circles' },
   },
 });

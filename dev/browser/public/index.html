@@ -25,6 +25,10 @@
       textarea {
         outline: none;
       }
+      /* A phone's multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
 
       /* A phone's multiline input grows with its text. */
       textarea {

@@ -1,14 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, useAppTheme } from '@/core/theme';
+import { spacing } from '@/core/theme';
 
-import { Notice } from './Notice';
+import { getEndReachedHandler, NextPageFooter } from './NextPageFooter';
 import { OfflineNotice } from './OfflineNotice';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -34,12 +32,8 @@ export function PagedList<Item>({
   empty,
   onRefresh = query.refetch,
 }: PagedListProps<Item>) {
-  const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
-  const loadNextPage = () => void query.fetchNextPage({ cancelRefetch: false });
-  const canLoadNextPage = query.hasNextPage && !query.isFetchNextPageError;
 
   return (
     <FlashList
@@ -47,7 +41,7 @@ export function PagedList<Item>({
       data={items}
       keyExtractor={getKey}
       renderItem={({ item }) => renderItem(item)}
-      onEndReached={canLoadNextPage ? loadNextPage : undefined}
+      onEndReached={getEndReachedHandler(query)}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         paddingHorizontal: spacing.lg,
@@ -61,20 +55,7 @@ export function PagedList<Item>({
           {header}
         </View>
       }
-      ListFooterComponent={
-        <View style={styles.section}>
-          {query.isFetchingNextPage && (
-            <ActivityIndicator color={colors.textMuted} aria-label={t('loading')} />
-          )}
-          {query.isFetchNextPageError && (
-            <Notice
-              icon={CloudAlert}
-              message={t('loadFailed')}
-              action={{ label: t('retry'), onPress: loadNextPage }}
-            />
-          )}
-        </View>
-      }
+      ListFooterComponent={<NextPageFooter query={query} />}
     />
   );
 }

@@ -10,6 +10,7 @@ export * from './GradientFill';
 export * from './Icon';
 export * from './IconButton';
 export * from './ListRow';
+export * from './NextPageFooter';
 export * from './Notice';
 export * from './OfflineNotice';
 export * from './Overlay';

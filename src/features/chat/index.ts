@@ -1,3 +1,5 @@
+import { ConversationScreen } from './screens/ConversationScreen';
+
 export { ReplyPreview } from './components/ReplyPreview';
 export { useAreaUpdates } from './hooks/useAreaUpdates';
 export {
@@ -6,5 +8,8 @@ export {
   useUnreadMessageCount,
 } from './hooks/useDirectThreads';
 export { useRealtimeUpdates } from './hooks/useRealtimeUpdates';
+export { DirectThreadsScreen } from './screens/DirectThreadsScreen';
 
-export const chatScreens = {};
+export const chatScreens = {
+  Conversation: { screen: ConversationScreen, linking: 'threads/:threadId' },
+};

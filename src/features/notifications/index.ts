@@ -1,3 +1,10 @@
-export { InboxButton } from './components/InboxButton';
+import { InboxScreen } from './screens/InboxScreen';
+import { InboxSettingsScreen } from './screens/InboxSettingsScreen';
 
-export const notificationsScreens = {};
+export { InboxButton } from './components/InboxButton';
+export { useNotificationUpdates } from './hooks/useNotificationUpdates';
+
+export const notificationsScreens = {
+  Inbox: { screen: InboxScreen, linking: 'inbox' },
+  NotificationSettings: { screen: InboxSettingsScreen, linking: 'settings/notifications' },
+};
