@@ -6,6 +6,7 @@ import { App } from '@/App';
 import type { Adapters } from '@/platform';
 
 import { createFakeBilling } from '../fakes/billing';
+import { fakePushService } from '../fakes/push';
 import { browserAuthBrowser } from './adapters/authBrowser';
 import { BrowserDateTimeField } from './adapters/BrowserDateTimeField';
 import { browserCalendar } from './adapters/calendar';
@@ -30,6 +31,7 @@ const adapters: Adapters = {
   calendar: browserCalendar,
   DateTimeField: BrowserDateTimeField,
   toast: browserToast,
+  push: readPreviewDevice().hasPush ? fakePushService : undefined,
   billing: readPreviewDevice().hasBilling ? createFakeBilling(apiBaseUrl) : undefined,
 };
 

@@ -13,6 +13,8 @@ export interface PreviewDevice {
   isCalendarDenied: boolean;
   /** False shows the Pro screen as the production entry does. */
   hasBilling: boolean;
+  /** False shows the notification settings as the production entry does. */
+  hasPush: boolean;
 }
 
 export const STORAGE_KEYS = {
@@ -32,6 +34,7 @@ const DEFAULT_DEVICE: PreviewDevice = {
   isCameraDenied: false,
   isCalendarDenied: false,
   hasBilling: true,
+  hasPush: true,
 };
 
 function readOverrides(): Partial<PreviewDevice> {
