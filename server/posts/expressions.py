@@ -46,6 +46,18 @@ class MakeGeography(Func):
     output_field = PointField(geography=True)
 
 
+class CircleBounds(Func):
+    """The bounding box of the circle with a geography center and a radius in meters.
+
+    `ST_DWithin` looks up the same box, but its row estimate ignores the radius, which makes the
+    planner sort the whole circle instead of walking the index.
+    """
+
+    arity = 2
+    function = "_ST_Expand"
+    output_field = PointField(geography=True)
+
+
 class SphereDistance(Func):
     """Meters between two geography points. Ordering by it walks the spatial index."""
 

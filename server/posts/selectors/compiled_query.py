@@ -13,8 +13,13 @@ from django.db import connection
 from django.db.backends.base.base import BaseDatabaseWrapper
 from django.db.models import DateTimeField, Expression, Field, QuerySet, UUIDField
 from django.db.models.sql.compiler import SQLCompiler
+from psycopg import adapters, pq
 
 RowT = TypeVar("RowT")
+
+# Django replaces this C loader with one in Python, which takes a tenth of a list request's time.
+# Both return UTC, the connection's time zone.
+_TIMESTAMP_LOADER = adapters.get_loader(adapters.types["timestamptz"].oid, pq.Format.TEXT)
 
 
 class Parameter(Expression):
@@ -45,6 +50,7 @@ class CompiledQuery(Generic[RowT]):
         sql, params = self._statement
         arguments = [values[p.name] if isinstance(p, Parameter) else p for p in params]
         with connection.cursor() as cursor:
+            cursor.adapters.register_loader("timestamptz", _TIMESTAMP_LOADER)
             cursor.execute(sql, arguments)
             return [self._row_type(*columns) for columns in cursor.fetchall()]
 

@@ -10,7 +10,13 @@ from django.db.models.lookups import IsNull
 
 from common.pagination import decode_cursor, encode_cursor
 from posts import schemas
-from posts.expressions import FirstRowsWithTies, MakeGeography, RowFilter, SphereDistance
+from posts.expressions import (
+    CircleBounds,
+    FirstRowsWithTies,
+    MakeGeography,
+    RowFilter,
+    SphereDistance,
+)
 from posts.models import Post
 from posts.models.post import HAS_LIVE_STATUS
 from posts.selectors.area import AreaSearch, build_search_filter
@@ -60,9 +66,12 @@ def _compile_page_query(limit: int) -> CompiledQuery[SortKey]:
     """
     posts = Post.objects.annotate(distance=SphereDistance("display_point", _CENTER))
     is_match = build_search_filter() & _build_cursor_filter()
-    # Accepting posts beyond the radius ends the walk there, however few posts match.
     nearest_ids = (
-        posts.filter(HAS_LIVE_STATUS, RowFilter(is_match | Q(distance__gt=_RADIUS)))
+        posts.filter(
+            HAS_LIVE_STATUS,
+            RowFilter(is_match),
+            display_point__bboverlaps=CircleBounds(_CENTER, _RADIUS),
+        )
         .order_by("distance")
         .values("id")
     )

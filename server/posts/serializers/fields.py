@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
@@ -6,6 +7,17 @@ from rest_framework import serializers
 from common.fields import LatitudeField, LongitudeField
 from posts.choices import Layer
 from posts.geometry import BoundingBox
+
+
+class InstantField(serializers.DateTimeField):
+    """Rejects a time without an offset, which DRF would silently read as UTC."""
+
+    default_error_messages = {"offset_required": "Expected a time with a UTC offset."}
+
+    def enforce_timezone(self, value: datetime) -> datetime:
+        if value.tzinfo is None:
+            self.fail("offset_required")
+        return super().enforce_timezone(value)
 
 
 @extend_schema_field({"type": "string", "examples": ["posts,alerts"]})

@@ -14,13 +14,14 @@ from posts.constants import (
     MAX_TEXT_CODE_POINTS,
     MIN_BUSINESS_DURATION_HOURS,
 )
+from posts.serializers.fields import InstantField
 
 
 class CreateEventSerializer(RequestSerializer):
     title = TrimmedTextField(max_length=MAX_EVENT_TITLE_CODE_POINTS)
     category = serializers.ChoiceField(EventCategory.choices)
-    starts_at = serializers.DateTimeField()
-    ends_at = serializers.DateTimeField()
+    starts_at = InstantField()
+    ends_at = InstantField()
     time_zone = TimeZoneField()
     cost = TrimmedTextField(max_length=MAX_EVENT_COST_CODE_POINTS, required=False, allow_blank=True)
     repeat_weekly = serializers.BooleanField(required=False)
@@ -59,7 +60,7 @@ class CreatePostSerializer(RequestSerializer):
     circle_id = serializers.UUIDField(required=False, allow_null=True)
     business_id = serializers.UUIDField(required=False, allow_null=True)
     duration_hours = DurationHoursField(required=False, allow_null=True)
-    publish_at = serializers.DateTimeField(
+    publish_at = InstantField(
         required=False, allow_null=True, help_text="Requires businessId and Pro."
     )
     event = CreateEventSerializer(required=False, allow_null=True)
@@ -93,5 +94,5 @@ class UpdatePostSerializer(RequestSerializer):
     balloon_type = serializers.ChoiceField(BalloonType.choices, required=False)
     cover_photo_id = serializers.UUIDField(required=False)
     duration_hours = DurationHoursField(required=False, help_text="Only while scheduled.")
-    publish_at = serializers.DateTimeField(required=False, help_text="Only while scheduled.")
+    publish_at = InstantField(required=False, help_text="Only while scheduled.")
     event = UpdateEventSerializer(required=False)

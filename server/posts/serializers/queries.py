@@ -1,14 +1,12 @@
 from typing import Any
 
-from rest_framework import serializers
-
 from common.fields import LatitudeField, LongitudeField, RadiusKmField
 from common.geo import DEFAULT_RADIUS_KM, METERS_PER_KM
 from common.pagination import PageQuerySerializer
 from common.serializers import RequestSerializer
 from posts.geometry import GeoPoint
 from posts.selectors.area import AreaSearch
-from posts.serializers.fields import BoundingBoxField, LayersField
+from posts.serializers.fields import BoundingBoxField, InstantField, LayersField
 from posts.serializers.points import get_optional_point
 
 
@@ -17,10 +15,10 @@ class AreaQuerySerializer(RequestSerializer):
     lng = LongitudeField()
     radius_km = RadiusKmField(default=DEFAULT_RADIUS_KM)
     layers = LayersField(required=False, help_text="Comma-separated. All layers when absent.")
-    events_from = serializers.DateTimeField(
+    events_from = InstantField(
         required=False, help_text="Leaves out events that end at or before this time."
     )
-    events_until = serializers.DateTimeField(
+    events_until = InstantField(
         required=False, help_text="Leaves out events that start at or after this time."
     )
 

@@ -10,7 +10,7 @@ from accounts.models import LocationMode, User
 from businesses.models import Business
 from businesses.permissions import require_not_hidden, require_pro
 from businesses.selectors import find_own_business, get_editable_business
-from circles.selectors import get_joined_circle
+from circles.services.locking import lock_joined_circle
 from posts.choices import BalloonType, PostKind, PostStatus
 from posts.constants import ALERT_LIFETIME_HOURS, BALLOON_LIFETIME_HOURS
 from posts.errors import PostNotEditableError
@@ -56,7 +56,7 @@ def create_post(
     post = Post(
         author=author,
         business=business,
-        circle=get_joined_circle(author, circle_id) if circle_id else None,
+        circle=lock_joined_circle(author, circle_id) if circle_id else None,
         kind=kind,
         balloon_type=(balloon_type or BalloonType.NOTICE) if kind == PostKind.BALLOON else None,
         alert_type=alert_type,

@@ -22,7 +22,7 @@ from posts.models import Photo, PhotoView, Post
 from posts.selectors.access import get_visible_photo, get_visible_post
 from posts.services.announcements import announce_change
 from posts.services.editing import save_edit
-from posts.services.locking import lock_editable_post, require_owner
+from posts.services.locking import lock_editable_post, lock_visible_post, require_owner
 
 PHOTO_DIRECTORY = "photos"
 THUMBNAIL_DIRECTORY = "thumbnails"
@@ -108,23 +108,26 @@ def erase_photos(photos: QuerySet[Photo]) -> None:
 
 def copy_photos(*, source: Post, target: Post) -> None:
     """Give `target` its own files, so that deleting either post leaves the other intact."""
-    for photo in source.photos.all():
+    # A lost file must not stop a weekly series.
+    photos = [photo for photo in source.photos.order_by("order") if _has_files(photo)]
+    for order, photo in enumerate(photos):
         copy = target.photos.create(
             file=_copy_file(photo.file, PHOTO_DIRECTORY),
             thumbnail=_copy_file(photo.thumbnail, THUMBNAIL_DIRECTORY),
             width=photo.width,
             height=photo.height,
             alt_text=photo.alt_text,
-            order=photo.order,
+            order=order,
         )
-        if photo.id == source.cover_photo_id:
+        if order == 0 or photo.id == source.cover_photo_id:
             target.cover_photo_id = copy.id
-            target.save(update_fields=["cover_photo_id"])
+    target.save(update_fields=["cover_photo_id"])
 
 
+@transaction.atomic
 def mark_photo_seen(*, viewer: User, photo_id: UUID) -> None:
-    photo = get_visible_photo(viewer, photo_id)
-    PhotoView.objects.bulk_create([PhotoView(user=viewer, photo=photo)], ignore_conflicts=True)
+    post = lock_visible_post(viewer, get_visible_photo(viewer, photo_id).post_id)
+    PhotoView.objects.get_or_create(user=viewer, photo=_get_post_photo(post, photo_id))
 
 
 def _save_upload(post: Post) -> None:
@@ -140,6 +143,10 @@ def _get_post_photo(post: Post, photo_id: UUID) -> Photo:
         return post.photos.get(id=photo_id)
     except Photo.DoesNotExist:
         raise NotFoundError(f"Post {post.id} has no photo {photo_id}.") from None
+
+
+def _has_files(photo: Photo) -> bool:
+    return default_storage.exists(photo.file) and default_storage.exists(photo.thumbnail)
 
 
 def _copy_file(name: str, directory: str) -> str:

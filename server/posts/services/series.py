@@ -1,6 +1,5 @@
 """Weekly events."""
 
-import logging
 from datetime import datetime
 from uuid import UUID
 
@@ -18,17 +17,11 @@ from posts.services.announcements import announce_change, announce_publication
 from posts.services.locking import lock_own_post, require_kind
 from posts.services.photos import copy_photos
 
-logger = logging.getLogger(__name__)
-
 
 def continue_ended_series() -> None:
     """Give each series whose latest occurrence has ended its next one."""
     for post_id in _get_ended_heads(timezone.now()).values_list("post_id", flat=True):
-        try:
-            _continue_series(post_id)
-        except OSError:
-            # An unreadable photo must not stop the other series. The next run retries this one.
-            logger.exception("The series of post %s was not continued.", post_id)
+        _continue_series(post_id)
 
 
 @transaction.atomic

@@ -35,6 +35,7 @@ def test_event_in_progress_can_be_published(member_client):
         ),
         ({"endsAt": "2028-03-12T12:00:00Z"}, {"event.endsAt": ["too_far_ahead"]}),
         ({"timeZone": "Europe/Atlantis"}, {"event.timeZone": ["invalid"]}),
+        ({"startsAt": "2027-03-10T14:00:00"}, {"event.startsAt": ["offset_required"]}),
         ({"title": " "}, {"event.title": ["blank"]}),
         ({"category": "dance"}, {"event.category": ["invalid_choice"]}),
         ({"repeatWeekly": True}, {"event.repeatWeekly": ["business_required"]}),

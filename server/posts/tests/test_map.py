@@ -5,7 +5,7 @@ from businesses.tests.factories import BusinessFactory
 from posts.constants import MAX_CELL_MARKERS, MAX_PRIORITY_MARKERS
 from posts.models import Post
 from posts.tests.factories import AlertFactory, EventFactory, PostFactory
-from posts.tests.requests import CENTER, fetch_map, get_ids, get_latitude_north_by
+from posts.tests.requests import CENTER, fetch_map, get_ids, get_latitude_north_by, publish_post
 
 STREET_BOX = "-3.705,40.395,-3.695,40.405"
 DISTRICT_BOX = "-3.715,40.39,-3.685,40.41"
@@ -178,3 +178,10 @@ def test_invalid_box_is_rejected(guest_client, bbox):
     response = guest_client.get("/api/v1/map", {**CENTER, "bbox": bbox})
 
     assert (response.status_code, list(response.json()["fields"])) == (400, ["bbox"])
+
+
+@pytest.mark.parametrize("degrees", [5e-324, 1e-200])
+def test_coordinates_near_zero_do_not_underflow(member_client, degrees):
+    publish_post(member_client, lat=degrees, lng=degrees, locMode="exact")
+
+    assert fetch_map(member_client, lat=degrees, lng=degrees)["totalCount"] == 1

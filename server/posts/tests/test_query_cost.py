@@ -73,10 +73,16 @@ def explain_first_query(send_request):
 
 
 def test_list_walks_spatial_index_in_distance_order(city, guest_client):
-    plan = explain_first_query(lambda: fetch_nearby_page(guest_client, limit=100))
+    plan = explain_first_query(lambda: fetch_nearby_page(guest_client, radiusKm=10, limit=10))
 
     assert "Index Scan using post_live_point" in plan
     assert "Order By: (display_point <->" in plan
+
+
+def test_list_far_from_every_post_reads_only_its_radius(city, guest_client):
+    plan = explain_first_query(lambda: fetch_nearby_page(guest_client, lat=-40, lng=170))
+
+    assert "Index Cond: (display_point &&" in plan
 
 
 def test_map_counts_through_grid_index(city, guest_client):
