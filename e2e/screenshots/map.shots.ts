@@ -6,6 +6,7 @@ import {
   panMapEast,
   selectRadius,
   signInTestLogin,
+  suspendRequests,
   test,
   waitForMap,
 } from '../support';
@@ -43,7 +44,8 @@ test('map heat spot and street zoom', async ({ openApp }) => {
 });
 
 test('map radius and filters', async ({ openApp }) => {
-  const page = await openTownMap(openApp);
+  // A guest, because a member's radius would persist into other screenshots.
+  const page = await openApp();
   await selectRadius(page, 5);
   await page.getByRole('checkbox', { name: 'Posts' }).click();
   await waitForMap(page);
@@ -94,7 +96,7 @@ test('map empty', async ({ openApp }) => {
 });
 
 test('map loading', async ({ openApp, page }) => {
-  await page.route(MAP_REQUEST, () => {});
+  await suspendRequests(page, MAP_REQUEST);
   await openApp();
   await expect(page.getByText('Looking for posts nearby')).toBeVisible();
   await captureScreen(page, 'map-loading');

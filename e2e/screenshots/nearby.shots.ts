@@ -1,4 +1,4 @@
-import { captureScreen, goOffline, signInTestLogin, test } from '../support';
+import { captureScreen, goOffline, signInTestLogin, suspendRequests, test } from '../support';
 
 const LIST_REQUEST = '**/api/v1/posts?*';
 const EMPTY_VILLAGE = { lat: 48.29, lng: 11.43 };
@@ -25,7 +25,7 @@ test('nearby empty', async ({ openApp }) => {
 });
 
 test('nearby loading', async ({ openApp, page }) => {
-  await page.route(LIST_REQUEST, () => {});
+  await suspendRequests(page, LIST_REQUEST);
   await openApp({ path: '/nearby' });
   await page.getByRole('progressbar', { name: 'Loading', exact: true }).waitFor();
   await captureScreen(page, 'nearby-loading');

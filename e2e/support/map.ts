@@ -27,3 +27,11 @@ export async function panMapEast(page: Page, distanceKm: number) {
     await page.mouse.up();
   }
 }
+
+/** Leaves requests to `url` unanswered, and disables their timeout, to hold a loading state. */
+export async function suspendRequests(page: Page, url: string) {
+  await page.addInitScript(() =>
+    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} }),
+  );
+  await page.route(url, () => {});
+}

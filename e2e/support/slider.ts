@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-const THUMB_SIZE = 20;
+const THUMB_SIZE = 24;
 
 /** Clicks the track at `fraction` of its range, from 0 to 1. */
 export async function clickSlider(slider: Locator, fraction: number) {

@@ -1,14 +1,14 @@
-import Slider from '@react-native-community/slider';
-import {
-  StyleSheet,
-  View,
-  type AccessibilityActionEvent,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { useState } from 'react';
+import { View, type AccessibilityActionEvent, type StyleProp, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { MIN_TARGET_SIZE, useAppTheme } from '@/core/theme';
+import { createThemedStyles, MIN_TARGET_SIZE, radii } from '@/core/theme';
 
+const THUMB_SIZE = 24;
+const TRACK_HEIGHT = 5;
+/** A drag must be horizontal, so that a form or a sheet around the slider still scrolls. */
+const DRAG_THRESHOLD_POINTS = 4;
+const MAX_TAP_DURATION_MS = 10_000;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ValueSliderProps {
@@ -20,7 +20,7 @@ interface ValueSliderProps {
   valueText: string;
   /** Called at each step of a drag. */
   onPreview?: (value: number) => void;
-  /** Called when a drag ends, and at each screen-reader step. */
+  /** Called for a tap, when a drag ends, and at each screen-reader step. */
   onChange: (value: number) => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -34,45 +34,87 @@ export function ValueSlider({
   onChange,
   style,
 }: ValueSliderProps) {
-  const { colors } = useAppTheme();
-  // Steps count from 1, because the library ignores a `value` of 0.
-  const step = Math.max(1, values.filter((candidate) => candidate <= value).length);
-  const getStepValue = (targetStep: number) => values[Math.round(targetStep) - 1] ?? value;
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const [draggedIndex, setDraggedIndex] = useState<number | null>(null);
+  const lastIndex = values.length - 1;
+  const valueIndex = Math.max(0, values.filter((candidate) => candidate <= value).length - 1);
+
+  const getIndexAt = (x: number) => {
+    const fraction = (x - THUMB_SIZE / 2) / Math.max(1, width - THUMB_SIZE);
+    return Math.round(Math.max(0, Math.min(1, fraction)) * lastIndex);
+  };
+  const previewIndex = (index: number) => {
+    setDraggedIndex(index);
+    onPreview?.(values[index] ?? value);
+  };
+  const commitIndex = (index: number) => {
+    setDraggedIndex(null);
+    onChange(values[index] ?? value);
+  };
+
+  const drag = Gesture.Pan()
+    .withTestId('slider-drag')
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD_POINTS, DRAG_THRESHOLD_POINTS])
+    .onUpdate(({ x }) => previewIndex(getIndexAt(x)))
+    .onEnd(({ x }, isCompleted) => commitIndex(isCompleted ? getIndexAt(x) : valueIndex));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDuration(MAX_TAP_DURATION_MS)
+    .maxDistance(DRAG_THRESHOLD_POINTS * 2)
+    .onStart(({ x }) => commitIndex(getIndexAt(x)));
 
   const handleAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent) =>
-    onChange(getStepValue(step + (nativeEvent.actionName === 'increment' ? 1 : -1)));
+    commitIndex(valueIndex + (nativeEvent.actionName === 'increment' ? 1 : -1));
 
+  const percentage = `${((draggedIndex ?? valueIndex) / lastIndex) * 100}%` as const;
   return (
-    <View
-      accessible
-      role="slider"
-      aria-label={label}
-      aria-valuemin={1}
-      aria-valuemax={values.length}
-      aria-valuenow={step}
-      aria-valuetext={valueText}
-      accessibilityActions={ADJUST_ACTIONS}
-      onAccessibilityAction={handleAccessibilityAction}
-      style={style}
-    >
-      <View aria-hidden>
-        <Slider
-          testID="value-slider"
-          tapToSeek
-          step={1}
-          minimumValue={1}
-          maximumValue={values.length}
-          value={step}
-          onValueChange={(targetStep) => onPreview?.(getStepValue(targetStep))}
-          onSlidingComplete={(targetStep) => onChange(getStepValue(targetStep))}
-          minimumTrackTintColor={colors.brand}
-          maximumTrackTintColor={colors.borderStrong}
-          thumbTintColor={colors.brand}
-          style={styles.slider}
-        />
+    <GestureDetector gesture={Gesture.Race(drag, tap)}>
+      <View
+        accessible
+        testID="value-slider"
+        role="slider"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={lastIndex}
+        aria-valuenow={valueIndex}
+        aria-valuetext={valueText}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={[styles.target, style]}
+      >
+        <View style={styles.track}>
+          <View style={[styles.fill, { width: percentage }]} />
+          <View
+            style={[
+              styles.thumb,
+              { left: percentage },
+              draggedIndex !== null && styles.draggedThumb,
+            ]}
+          />
+        </View>
       </View>
-    </View>
+    </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({ slider: { height: MIN_TARGET_SIZE } });
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  target: { height: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: THUMB_SIZE / 2 },
+  track: { height: TRACK_HEIGHT, borderRadius: radii.full, backgroundColor: colors.borderStrong },
+  fill: { height: TRACK_HEIGHT, borderRadius: radii.full, backgroundColor: colors.brand },
+  thumb: {
+    position: 'absolute',
+    top: (TRACK_HEIGHT - THUMB_SIZE) / 2,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    marginLeft: -THUMB_SIZE / 2,
+    borderRadius: radii.full,
+    borderWidth: 2,
+    borderColor: colors.brand,
+    backgroundColor: colors.onSolid,
+    boxShadow: shadows.marker,
+  },
+  draggedThumb: { transform: [{ scale: 1.15 }] },
+}));

@@ -12,8 +12,7 @@ import {
 
 const INDEX_CELL_METERS = 120;
 const STEP_METERS = 45;
-const BLOCK_RAY_COUNT = 90;
-const MAX_BLOCK_METERS = 260;
+const BLOCK_RAY_COUNT = 48;
 const MAX_TURN_RADIANS = 0.045;
 
 interface IndexedSegment {
@@ -78,11 +77,11 @@ export class StreetNetwork {
   }
 
   /** The outline of the block around `point`, or null if streets do not enclose it. */
-  traceBlock(point: Vector): Path | null {
+  traceBlock(point: Vector, maxRadiusMeters: number): Path | null {
     const ring = [];
     for (let index = 0; index <= BLOCK_RAY_COUNT; index++) {
       const heading = (2 * Math.PI * (index % BLOCK_RAY_COUNT)) / BLOCK_RAY_COUNT;
-      const hit = this.castRay(point, heading, MAX_BLOCK_METERS);
+      const hit = this.castRay(point, heading, maxRadiusMeters);
       if (!hit) return null;
       ring.push(movePoint(point, heading, hit.distance));
     }
@@ -92,10 +91,9 @@ export class StreetNetwork {
   private indexPath(path: Path, isBarrier: boolean): void {
     for (const segment of listSegments(path)) {
       for (const key of listCellKeys(...segment)) {
-        this.segmentsByCell.set(key, [
-          ...(this.segmentsByCell.get(key) ?? []),
-          { segment, isBarrier },
-        ]);
+        const segments = this.segmentsByCell.get(key) ?? [];
+        segments.push({ segment, isBarrier });
+        this.segmentsByCell.set(key, segments);
       }
     }
   }

@@ -18,8 +18,12 @@ import { StreetNetwork } from './StreetNetwork';
 /** The countryside is an unbounded grid of cells, with one village in each. */
 export const CELL_SIZE_METERS = 2400;
 
-const TOWN_RADIUS_METERS = 5800;
-const LAKE_PROBABILITY = 0.1;
+export const TOWN_RADIUS_METERS = 5800;
+export const MAX_FIELD_RADIUS_METERS = 650;
+
+const FARM_TRACK_CLEARANCES_METERS = [330, 240];
+const WOODS_PER_CELL = 14;
+const LAKE_PROBABILITY = 0.15;
 const VILLAGE_CLEARANCES_METERS = [140, 90];
 const NAME_PREFIXES = [
   'Ash',
@@ -79,6 +83,17 @@ export function findNearestVillage(point: Vector): Vector {
   );
 }
 
+export function growFarmTracks(
+  network: StreetNetwork,
+  isBuildable: (point: Vector) => boolean,
+): Feature[] {
+  return FARM_TRACK_CLEARANCES_METERS.flatMap((clearanceMeters) =>
+    network
+      .growSideStreets({ clearanceMeters, maxLengthMeters: CELL_SIZE_METERS, isBuildable })
+      .map((path) => buildLine('track', path)),
+  );
+}
+
 export function generateCountrysideCell(column: number, row: number): Feature[] {
   const center = getVillageCenter(column, row);
   if (!center) return [];
@@ -112,16 +127,29 @@ export function generateCountrysideCell(column: number, row: number): Feature[] 
     features.push(...streets.map((path) => buildLine('minor', path)));
   }
 
-  for (const diagonal of [0.25, 0.75]) {
-    const areaCenter = movePoint(center, diagonal * Math.PI, drawBetween(random, 1100, 1400));
-    const isLake = random() < LAKE_PROBABILITY;
-    const ring = drawIrregularRing(
-      random,
-      areaCenter,
-      drawBetween(random, 150, isLake ? 280 : 560),
-      9,
+  const isFarmland = ([x, y]: Vector) =>
+    Math.floor(x / CELL_SIZE_METERS) === column &&
+    Math.floor(y / CELL_SIZE_METERS) === row &&
+    getDistance([0, 0], [x, y]) > TOWN_RADIUS_METERS &&
+    !isBuildable([x, y]);
+  features.push(...growFarmTracks(network, isFarmland));
+
+  const drawPoint = (): Vector => [
+    (column + random()) * CELL_SIZE_METERS,
+    (row + random()) * CELL_SIZE_METERS,
+  ];
+  for (const point of Array.from({ length: WOODS_PER_CELL }, drawPoint).filter(isFarmland)) {
+    const ring = network.traceBlock(point, MAX_FIELD_RADIUS_METERS);
+    if (ring) features.push(buildArea('park', ring));
+  }
+  const lakeCenter = drawPoint();
+  if (random() < LAKE_PROBABILITY && isFarmland(lakeCenter)) {
+    features.push(
+      buildArea(
+        'lake',
+        smoothPath(drawIrregularRing(random, lakeCenter, drawBetween(random, 80, 200), 7)),
+      ),
     );
-    features.push(buildArea(isLake ? 'lake' : 'park', smoothPath(ring, isLake ? 4 : 2)));
   }
   return features;
 }

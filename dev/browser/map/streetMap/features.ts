@@ -8,7 +8,7 @@ const METERS_PER_DEGREE_LONGITUDE =
   METERS_PER_DEGREE_LATITUDE * Math.cos((TOWN_CENTER.lat * Math.PI) / 180);
 
 export type LineKind =
-  'primary' | 'secondary' | 'collector' | 'minor' | 'footpath' | 'river' | 'railway';
+  'primary' | 'secondary' | 'collector' | 'minor' | 'track' | 'footpath' | 'river' | 'railway';
 export type AreaKind = 'park' | 'lake' | 'square';
 export type LabelKind = AreaKind | 'district';
 

@@ -7,7 +7,8 @@ import { generateTown } from './town';
 
 export { buildStreetMapStyle, STREET_SOURCE_ID } from './style';
 
-const MAX_CELL_REACH = 10;
+const MAX_CELL_REACH = 9;
+const TOWN_VISIBILITY_METERS = 50_000;
 
 const featuresByCell = new Map<string, Feature[]>();
 let townFeatures: Feature[] | undefined;
@@ -33,13 +34,14 @@ export function getStreetFeatures(bounds: LngLatBounds): FeatureCollection {
   const [columns, rows] = [listCellIndexes(west, east), listCellIndexes(south, north)];
   const key = JSON.stringify([columns, rows]);
   if (latestResult?.key !== key) {
-    townFeatures ??= generateTown();
+    const isNearTown = Math.hypot((west + east) / 2, (south + north) / 2) < TOWN_VISIBILITY_METERS;
+    const town = isNearTown ? (townFeatures ??= generateTown()) : [];
     const countryside = columns.flatMap((column) =>
       rows.flatMap((row) => getCellFeatures(column, row)),
     );
     latestResult = {
       key,
-      collection: { type: 'FeatureCollection', features: [...townFeatures, ...countryside] },
+      collection: { type: 'FeatureCollection', features: [...town, ...countryside] },
     };
   }
   return latestResult.collection;

@@ -34,7 +34,7 @@ function scaleWidth(
     ['exponential', 1.85],
     ['zoom'],
     9,
-    pixelsAtZoom12 / 4,
+    pixelsAtZoom12 / 2.5,
     12,
     pixelsAtZoom12 + extraPixels,
     18,
@@ -149,6 +149,12 @@ export function buildStreetMapStyle(scheme: keyof typeof mapColors): StyleSpecif
         { 'line-color': colors.minorRoad, 'line-width': scaleWidth(2.5, 0.4), 'line-opacity': 0.7 },
         12,
       ),
+      buildLineLayer(
+        'track',
+        ['track'],
+        { 'line-color': colors.minorRoad, 'line-width': scaleWidth(5, 0.9) },
+        10.8,
+      ),
       buildAreaLayer('square', colors.minorRoad),
       buildLineLayer(
         'minor',
@@ -180,9 +186,10 @@ export function buildStreetMapStyle(scheme: keyof typeof mapColors): StyleSpecif
       buildLabelLayer('square-label', 14.5, colors.label),
       buildLabelLayer('lake-label', 13.6, colors.waterLabel),
       buildLabelLayer('park-label', 12.8, colors.parkLabel),
-      buildLabelLayer('district-label', 10.5, colors.label, {
+      buildLabelLayer('district-label', 9.5, colors.label, {
         'text-transform': 'uppercase',
         'text-letter-spacing': 0.12,
+        'text-padding': 22,
       }),
     ],
   };

@@ -5,7 +5,6 @@ import { buildArea, buildLabel, buildLine, convertToVector } from './features';
 import {
   createRandom,
   drawBetween,
-  drawIrregularRing,
   drawWindingPath,
   getDistance,
   getHeading,
@@ -17,7 +16,12 @@ import {
   type Random,
   type Vector,
 } from './geometry';
-import { findNearestVillage } from './countryside';
+import {
+  findNearestVillage,
+  growFarmTracks,
+  MAX_FIELD_RADIUS_METERS,
+  TOWN_RADIUS_METERS,
+} from './countryside';
 import { StreetNetwork } from './StreetNetwork';
 
 const CENTER: Vector = [0, 0];
@@ -28,7 +32,8 @@ const OUTSKIRTS_RADIUS_METERS = 4900;
 const RIVER_BANK_METERS = 55;
 const EXTENSION_STEP_METERS = 900;
 const EXTENSION_STEP_COUNT = 30;
-const POCKET_PARK_COUNT = 220;
+const GREEN_BLOCK_COUNT = 190;
+const MAX_POCKET_PARK_RADIUS_METERS = 260;
 
 /** Wide rounds lay out the quarters, and narrow ones divide them into blocks. */
 const GROWTH_ROUNDS = [
@@ -138,10 +143,11 @@ export function generateTown(): Feature[] {
     }
   }
 
-  const isBuildable = (point: Vector) =>
-    (getDistance(CENTER, point) < INNER_TOWN_RADIUS_METERS ||
-      suburbCenters.some((center) => getDistance(center, point) < SUBURB_RADIUS_METERS)) &&
-    !openAreas.some((ring) => isInsideRing(point, ring));
+  const isOpenArea = (point: Vector) => openAreas.some((ring) => isInsideRing(point, ring));
+  const isBuiltUp = (point: Vector) =>
+    getDistance(CENTER, point) < INNER_TOWN_RADIUS_METERS ||
+    suburbCenters.some((center) => getDistance(center, point) < SUBURB_RADIUS_METERS);
+  const isBuildable = (point: Vector) => isBuiltUp(point) && !isOpenArea(point);
 
   for (const { kind, ...round } of GROWTH_ROUNDS) {
     features.push(
@@ -149,16 +155,25 @@ export function generateTown(): Feature[] {
     );
   }
 
-  for (let index = 0; index < POCKET_PARK_COUNT; index++) {
+  features.push(
+    ...growFarmTracks(
+      network,
+      (point) =>
+        getDistance(CENTER, point) < TOWN_RADIUS_METERS && !isBuiltUp(point) && !isOpenArea(point),
+    ),
+  );
+
+  for (let index = 0; index < GREEN_BLOCK_COUNT; index++) {
     const center = movePoint(
       CENTER,
       random() * 2 * Math.PI,
-      Math.sqrt(random()) * OUTSKIRTS_RADIUS_METERS,
+      Math.sqrt(random()) * TOWN_RADIUS_METERS,
     );
-    if (openAreas.some((ring) => isInsideRing(center, ring))) continue;
-    const ring = isBuildable(center)
-      ? network.traceBlock(center)
-      : smoothPath(drawIrregularRing(random, center, drawBetween(random, 80, 260), 7), 2);
+    if (isOpenArea(center)) continue;
+    const ring = network.traceBlock(
+      center,
+      isBuildable(center) ? MAX_POCKET_PARK_RADIUS_METERS : MAX_FIELD_RADIUS_METERS,
+    );
     if (ring) features.push(buildArea('park', ring));
   }
   return features;

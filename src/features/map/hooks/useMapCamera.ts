@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'rea
 
 import { getDistanceMeters, type GeoPoint } from '@/core/geo';
 import {
+  getCameraForPoints,
   getZoomForSpan,
   MAX_CAMERA_ZOOM,
   type MapSurfaceHandle,
@@ -16,7 +17,7 @@ const MAX_HOME_SPAN_METERS = 4000;
 const FULL_CIRCLE_SPAN_RADII = 2.15;
 
 const STREET_LEVEL_SPAN_METERS = 700;
-const ZOOM_IN_LEVELS = 2;
+const MIN_ZOOM_IN_LEVELS = 1;
 
 interface MapCameraOptions {
   center: GeoPoint;
@@ -31,7 +32,8 @@ interface MapCameraControl {
   camera: SurfaceCamera;
   setCamera(camera: SurfaceCamera): void;
   showHome(): void;
-  zoomInOn(point: GeoPoint): void;
+  /** Zooms in as far as `points` still fit, or to street level without them. */
+  zoomInOn(point: GeoPoint, points?: GeoPoint[]): void;
 }
 
 export function useMapCamera({
@@ -78,10 +80,13 @@ export function useMapCamera({
     camera,
     setCamera,
     showHome,
-    zoomInOn: (point) =>
-      surfaceRef.current?.moveCamera({
-        center: point,
-        zoom: Math.min(MAX_CAMERA_ZOOM, camera.zoom + ZOOM_IN_LEVELS),
-      }),
+    zoomInOn: (point, points) => {
+      const fitSize = { width: viewWidth / 2, height: viewWidth / 2 };
+      const fitZoom = points
+        ? getCameraForPoints(point, points, fitSize, MAX_CAMERA_ZOOM).zoom
+        : buildCamera(point, STREET_LEVEL_SPAN_METERS).zoom;
+      const zoom = Math.min(MAX_CAMERA_ZOOM, Math.max(fitZoom, camera.zoom + MIN_ZOOM_IN_LEVELS));
+      surfaceRef.current?.moveCamera({ center: point, zoom });
+    },
   };
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { getDistanceMeters, type GeoPoint } from '@/core/geo';
 import type { WindowFrame } from '@/core/routes';
-import { useOpenPost } from '@/features/posts';
+import { getDisplayPoint, useOpenPost } from '@/features/posts';
 import { MAX_CAMERA_ZOOM } from '@/platform';
 import type { MapMarker } from '@/services/map';
 
@@ -19,7 +19,7 @@ interface SelectedHeatSpot {
 interface MarkerSelectionOptions {
   markers: MapMarker[];
   zoom: number;
-  zoomInOn(point: GeoPoint): void;
+  zoomInOn(point: GeoPoint, points: GeoPoint[]): void;
 }
 
 interface MarkerSelection {
@@ -43,12 +43,11 @@ export function useMarkerSelection({
     openPost(id, cover ? { photo: cover, markerFrame } : undefined);
 
   const selectGroup = (point: GeoPoint, members: MapMarker[]) => {
-    const isSeparable = members.some(
-      ({ displayLat, displayLng }) =>
-        getDistanceMeters(point, { lat: displayLat, lng: displayLng }) >
-        MIN_SEPARABLE_DISTANCE_METERS,
+    const points = members.map(getDisplayPoint);
+    const isSeparable = points.some(
+      (other) => getDistanceMeters(point, other) > MIN_SEPARABLE_DISTANCE_METERS,
     );
-    if (isSeparable && zoom < MAX_CAMERA_ZOOM - 0.5) zoomInOn(point);
+    if (isSeparable && Math.round(zoom) < MAX_CAMERA_ZOOM) zoomInOn(point, points);
     else setStackIds(new Set(members.map(({ id }) => id)));
   };
 
