@@ -58,7 +58,8 @@ def _get_coordinates(osm_object: object) -> Coordinates:
         return _list_valid_coordinates(osm_object.nodes)
     # A closed way is also reported as an area, so only the areas of relations are new.
     if isinstance(osm_object, Area) and not osm_object.from_way():
-        return _list_valid_coordinates(max(osm_object.outer_rings(), key=len, default=()))
+        rings = [_list_valid_coordinates(ring) for ring in osm_object.outer_rings()]
+        return max(rings, key=len, default=[])
     return []
 
 
