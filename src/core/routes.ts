@@ -51,6 +51,7 @@ export type StackRoutes = {
 
 declare global {
   namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges into the library's type
     interface RootParamList extends StackRoutes {}
   }
 }

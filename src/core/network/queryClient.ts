@@ -28,7 +28,11 @@ useSessionStore.subscribe((session, previous) => {
     void queryClient.invalidateQueries();
     return;
   }
-  for (const query of queryClient.getQueryCache().getAll()) query.reset();
+  for (const query of queryClient.getQueryCache().getAll()) {
+    query.reset();
+    // A reset restores `initialData`, which may have come from a private response.
+    query.setState({ data: undefined, dataUpdatedAt: 0, status: 'pending' });
+  }
   // Deferred until React has disabled the members-only queries.
   setTimeout(() => void queryClient.refetchQueries({ type: 'active' }));
 });

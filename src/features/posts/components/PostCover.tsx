@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { radii } from '@/core/theme';
 import type { ApiSchemas } from '@/services/types';
 
 import { orderPhotos } from '../postText';
@@ -17,6 +19,7 @@ interface PostCoverProps {
 
 /** The top of Detail: the cover photo, or the post's location when it has no photo. */
 export function PostCover({ post, height, isHidden }: PostCoverProps) {
+  const insets = useSafeAreaInsets();
   const photos = orderPhotos(post);
   const [cover] = photos;
   useEffect(() => {
@@ -28,7 +31,11 @@ export function PostCover({ post, height, isHidden }: PostCoverProps) {
       {cover ? (
         <PhotoButton photos={photos} index={0} variant="cover" style={styles.fill} />
       ) : (
-        <PostLocationMap post={post} style={styles.fill} />
+        <PostLocationMap
+          post={post}
+          padding={{ top: insets.top, right: 0, bottom: radii.sheet, left: 0 }}
+          style={styles.fill}
+        />
       )}
     </View>
   );

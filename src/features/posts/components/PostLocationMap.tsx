@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { GeoPoint } from '@/core/geo';
 import { useAppTheme } from '@/core/theme';
-import { MapPreview } from '@/platform';
+import { MapPreview, type SurfacePadding } from '@/platform';
 import type { ApiSchemas } from '@/services/types';
 
 import { getPostAppearance } from '../postAppearance';
@@ -14,11 +14,12 @@ const APPROXIMATE_AREA_RADIUS_METERS = 300;
 interface PostLocationMapProps {
   post: ApiSchemas['Post'];
   trail?: GeoPoint[];
+  padding?: SurfacePadding;
   style: StyleProp<ViewStyle>;
 }
 
 /** The post's exact point, or the area that holds it. */
-export function PostLocationMap({ post, trail = [], style }: PostLocationMapProps) {
+export function PostLocationMap({ post, trail = [], padding, style }: PostLocationMapProps) {
   const { t } = useTranslation('posts');
   const { colors } = useAppTheme();
   const { fill } = getPostAppearance(post);
@@ -27,6 +28,7 @@ export function PostLocationMap({ post, trail = [], style }: PostLocationMapProp
       point={getDisplayPoint(post)}
       radiusMeters={post.locMode === 'approx' ? APPROXIMATE_AREA_RADIUS_METERS : undefined}
       trail={trail}
+      padding={padding}
       color={colors[fill === 'accentSurface' ? 'brand' : fill]}
       accessibilityLabel={
         trail.length > 0

@@ -29,7 +29,7 @@ export function PostMenu({ post, isOnMap, visible, onDuplicate, onClose }: PostM
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
   const ownerActions = useOwnerActions(post, onDuplicate);
   const readerActions = useReaderActions(post, setReportTarget);
-  const recipient = post.isOwner ? null : post.author;
+  const recipient = post.isOwner || post.business ? null : post.author;
 
   const showOnMap = () =>
     navigation.navigate(

@@ -18,7 +18,8 @@ export function useReaderActions(
   const navigation = useNavigation();
   const asMember = useMemberAction();
   const block = useBlockAction();
-  const { author } = post;
+  // A business is reported from its card.
+  const author = post.business ? null : post.author;
   const authorName = post.business?.name ?? author?.displayName ?? null;
 
   const blockAuthor = async () => {

@@ -1,20 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 
 import {
   AppText,
-  ListSkeleton,
-  OfflineNotice,
+  PagedList,
   QueryFallback,
   Screen,
   ScreenHeader,
   StateView,
-  usePullToRefresh,
 } from '@/components/ui';
 import { useSessionUserId } from '@/core/session';
 import { spacing } from '@/core/theme';
@@ -41,9 +37,7 @@ export function MyPostsScreen() {
 function MyPostList() {
   const { t } = useTranslation('posts');
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const query = useInfiniteQuery(myPostsQuery());
-  const pullToRefresh = usePullToRefresh(query.refetch);
   const posts = query.data?.pages.flatMap((page) => page.results) ?? [];
   const rows = buildMyPostRows(useDrafts(), posts, useNow());
 
@@ -59,45 +53,24 @@ function MyPostList() {
     );
   }
   return (
-    <FlashList
-      {...pullToRefresh}
-      data={rows}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
-      renderItem={({ item }) => <MyPostListRow row={item} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
-      ListHeaderComponent={query.data && <OfflineNotice query={query} style={styles.row} />}
-      ListFooterComponent={
-        query.data ? (
-          query.isFetchingNextPage ? (
-            <ListSkeleton rowCount={1} />
-          ) : null
-        ) : (
-          <QueryFallback query={query} />
-        )
-      }
-      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+    <PagedList
+      query={query}
+      items={rows}
+      getKey={(row) => row.key}
+      renderItem={(row) => <MyPostListRow row={row} />}
     />
   );
 }
 
 function MyPostListRow({ row }: { row: MyPostRow }) {
   const { t } = useTranslation('posts');
+  if (row.type === 'draft') return <DraftCard draft={row.draft} />;
+  if (row.type === 'post') return <PostCard post={row.post} />;
   return (
-    <View style={styles.row}>
-      {row.type === 'heading' && (
-        <AppText variant="metaStrong" color="textMuted" role="heading" style={styles.heading}>
-          {t(`myPosts.sections.${row.key}`)}
-        </AppText>
-      )}
-      {row.type === 'draft' && <DraftCard draft={row.draft} />}
-      {row.type === 'post' && <PostCard post={row.post} />}
-    </View>
+    <AppText variant="metaStrong" color="textMuted" role="heading" style={styles.heading}>
+      {t(`myPosts.sections.${row.key}`)}
+    </AppText>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
-  heading: { marginTop: spacing.sm },
-});
+const styles = StyleSheet.create({ heading: { marginTop: spacing.xs } });
