@@ -6,3 +6,4 @@ export * from './map';
 export * from './photos';
 export * from './users';
 export { expect } from '@playwright/test';
+export * from './signIn';
