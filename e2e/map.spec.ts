@@ -85,3 +85,41 @@ test('Near you lists posts by distance, then recency', async ({ openApp, positio
     'Sample farther',
   ]);
 });
+
+test('the map shows cached markers after a restart without a server', async ({
+  openApp,
+  position,
+}) => {
+  await publishBalloons(moveNorth(position, 300), ['Free plums']);
+  const page = await openApp();
+  await page.waitForFunction(() =>
+    localStorage.getItem('hereabouts.queryCache')?.includes('Free plums'),
+  );
+  await page.route('**/api/v1/**', (route) => route.abort());
+
+  await page.reload();
+
+  await expect(page.getByText(/^Offline/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Notice: Free plums' })).toBeVisible();
+});
+
+test('a new balloon appears on an open map', async ({ openApp, position }) => {
+  const page = await openApp();
+  await page.getByText('Nothing within 2 km yet').waitFor();
+
+  await publishBalloons(moveNorth(position, 300), ['Free plums']);
+
+  await expect(page.getByRole('button', { name: 'Notice: Free plums' })).toBeVisible();
+});
+
+test('dragging the slider to its end sets a 10 km radius', async ({ openApp }) => {
+  const page = await openApp();
+  const slider = page.getByRole('slider', { name: 'Radius' });
+  await slider.hover();
+
+  await page.mouse.down();
+  await page.mouse.move(385, 720, { steps: 4 });
+  await page.mouse.up();
+
+  await expect(page.getByText('Nothing within 10 km yet')).toBeVisible();
+});

@@ -35,7 +35,7 @@ export function GroupMarker({ count, hasUrgentAlert, ...markerProps }: GroupMark
         {hasUrgentAlert && <Icon icon={TriangleAlert} size={iconSizes.small} color="onSolid" />}
         <AppText
           variant={count < 100 && !hasUrgentAlert ? 'bodyStrong' : 'captionStrong'}
-          color={hasUrgentAlert ? 'onSolid' : 'textInverse'}
+          color={hasUrgentAlert ? 'onSolid' : 'accent'}
           allowFontScaling={false}
         >
           {Math.min(count, MAX_SHOWN_COUNT)}
@@ -52,5 +52,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  disc: { borderRadius: radii.full, backgroundColor: colors.surfaceInverse },
+  disc: { borderRadius: radii.full, backgroundColor: colors.accentSurface },
 }));

@@ -118,7 +118,7 @@ export function listVisibleNodes(
   zoom: number,
   maxCount: number,
 ): MarkerNode[] {
-  let clusterZoom = Math.floor(zoom);
+  let clusterZoom = Math.ceil(zoom);
   let features = clusters.getClusters(bounds, clusterZoom);
   while (features.length > maxCount && clusterZoom > MIN_CAMERA_ZOOM) {
     features = clusters.getClusters(bounds, --clusterZoom);
