@@ -4,7 +4,7 @@ export { PlaceSearch } from './components/PlaceSearch';
 export { PlaceSearchButton } from './components/PlaceSearchButton';
 export { PlaceSearchOverlay } from './components/PlaceSearchOverlay';
 export { PointPickerModal } from './components/PointPickerModal';
-export { usePositionReader } from './hooks/usePositionReader';
+export { useForegroundPosition, usePositionReader } from './hooks/usePositionReader';
 export { MAX_RADIUS_KM, MIN_RADIUS_KM, useSearchRadius } from './hooks/useSearchRadius';
 export { useViewerArea } from './hooks/useViewerArea';
 export type { ChosenPlace } from './stores/areaStore';

@@ -17,7 +17,7 @@ import {
 } from '@/components/ui';
 import { hasErrorCode } from '@/core/network';
 import { useMemberAction } from '@/features/auth';
-import { MIN_RADIUS_KM, useViewerArea } from '@/features/location';
+import { MIN_RADIUS_KM, useForegroundPosition, useViewerArea } from '@/features/location';
 import { describeError } from '@/i18n';
 import { createCircle } from '@/services/circles';
 
@@ -30,6 +30,7 @@ export function CreateCircleScreen() {
   const { t } = useTranslation('circles');
   const navigation = useNavigation();
   const asMember = useMemberAction();
+  useForegroundPosition();
   const { center: viewerCenter } = useViewerArea();
   const [inviteCode, setInviteCode] = useState(generateInviteCode);
   const { control, formState, getValues, handleSubmit, resetField } = useCircleForm({
