@@ -87,7 +87,8 @@ def _apply_decision(moderator: User, entry: AuditEntry) -> None:
             f"reason is required for {entry.action}.", fields={"reason": ["required"]}
         )
     # The author's row lock serializes moderators who decide on the same content.
-    author = User.objects.select_for_update(no_key=True).filter(pk=entry.author_id).first()
+    users = User.objects.select_for_update(no_key=True)
+    author = users.filter(id=entry.author_id).first() if entry.author_id else None
     if entry.report:
         entry.report.refresh_from_db()
     target = find_target(entry.target_type, entry.target_id)
@@ -132,11 +133,11 @@ def _set_suspended(user: User, *, is_suspended: bool) -> None:
 
 def _close_reports(entry: AuditEntry) -> None:
     open_reports = Report.objects.filter(state=ReportState.OPEN, target_type=entry.target_type)
-    if entry.action in SANCTIONS:
+    if entry.action in SANCTIONS and entry.target_id:
         open_reports.filter(target_id=entry.target_id).update(
             state=ReportState.ACTIONED, resolved_at=entry.created_at
         )
-    elif entry.action == ModerationAction.DISMISS:
-        open_reports.filter(pk=entry.report_id).update(
+    elif entry.action == ModerationAction.DISMISS and entry.report_id:
+        open_reports.filter(id=entry.report_id).update(
             state=ReportState.DISMISSED, resolved_at=entry.created_at
         )

@@ -110,5 +110,5 @@ it('replaces a cached circle once the viewer has been removed', async () => {
   await queryClient.invalidateQueries({ queryKey: ['circles'] });
 
   expect(await screen.findByText("This circle isn't available")).toBeVisible();
-  expect(screen.queryByText('New door code')).toBeNull();
+  expect(screen.queryByText('New door code')).not.toBeOnTheScreen();
 });

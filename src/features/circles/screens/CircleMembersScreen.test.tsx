@@ -29,7 +29,7 @@ it('removes a member from the list after confirmation', async () => {
   await pressButton('Remove from circle');
   await pressButton('Remove');
 
-  await waitFor(() => expect(screen.queryByText('Lena')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Lena')).not.toBeOnTheScreen());
 });
 
 it('sends nothing when the removal is cancelled', async () => {
@@ -58,5 +58,5 @@ it("offers a plain member none of the admin's actions", async () => {
   await openMemberMenu(buildCircle());
 
   expect(await screen.findByRole('button', { name: 'Report' })).toBeVisible();
-  expect(screen.queryByText(/Make admin|Remove from circle/)).toBeNull();
+  expect(screen.queryByText(/Make admin|Remove from circle/)).not.toBeOnTheScreen();
 });
