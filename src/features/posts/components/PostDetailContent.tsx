@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Notice, usePullToRefresh } from '@/components/ui';
+import { Notice, TOOLBAR_HEIGHT, usePullToRefresh } from '@/components/ui';
 import { createThemedStyles, radii, spacing, useAppTheme } from '@/core/theme';
 import { useNow } from '@/core/useNow';
 import { ReplyPreview } from '@/features/chat';
@@ -27,7 +27,7 @@ import { PostByline } from './PostByline';
 import { PostCover } from './PostCover';
 import { PostHeading } from './PostHeading';
 import { PostMenu } from './PostMenu';
-import { PostToolbar, TOOLBAR_HEIGHT } from './PostToolbar';
+import { PostToolbar } from './PostToolbar';
 import { ReplyBar } from './ReplyBar';
 import { SightingTrail } from './SightingTrail';
 

@@ -37,7 +37,9 @@ async function renderDetail(
   return result;
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 describe('a balloon', () => {
   it('shows its author and the time left', async () => {
