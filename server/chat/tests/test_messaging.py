@@ -9,12 +9,6 @@ from chat.services.moderation import hide_message, restore_message
 from chat.signals import message_reported
 from chat.tests.factories import create_message
 from chat.tests.sockets import run_sync
-from posts.tests.factories import PostFactory
-
-
-@pytest.fixture
-def post(transactional_db):
-    return PostFactory()
 
 
 @pytest.fixture
