@@ -5,6 +5,7 @@ import {
   type ThreadDetail,
   type ThreadMessage,
 } from '@/services/threads';
+import type { ApiSchemas } from '@/services/types';
 
 /** Returns a promise that settles with the history request in flight, if there is one. */
 function getPendingFetch(threadId: string): Promise<unknown> | undefined {
@@ -77,4 +78,18 @@ export function removeMessage(threadId: string, messageId: string): void {
 
 export function getCachedThreadKind(threadId: string): ThreadDetail['kind'] | undefined {
   return queryClient.getQueryData(getThreadQuery(threadId).queryKey)?.kind;
+}
+
+/** Lets Conversation open with its input at once, offline too. The entry is stale from the start. */
+export function seedPostThread(post: ApiSchemas['Post']): void {
+  const isOnMap = post.status === 'active' || post.status === 'resolved';
+  const thread: ThreadDetail = {
+    id: post.threadId,
+    kind: 'post',
+    state: isOnMap ? 'open' : 'closed',
+    postTitle: post.event?.title ?? post.text,
+    peer: null,
+    writesAnonymously: post.isOwner && post.anonymous,
+  };
+  queryClient.setQueryData(getThreadQuery(post.threadId).queryKey, thread, { updatedAt: 0 });
 }

@@ -75,6 +75,11 @@ export function MessageMenu({ item, isDirect, onClose }: MessageMenuProps) {
     ];
   };
 
+  const getTitle = (target: ThreadItem): string =>
+    isStoredMessage(target) && !target.isOwn
+      ? t('menu.title', { name: target.sender?.displayName ?? t('author') })
+      : t('menu.ownTitle');
+
   const getActions = (target: ThreadItem): (SheetAction | false)[] => [
     { label: t('menu.copy'), icon: Copy, onPress: () => void copyText(target.text) },
     ...(isStoredMessage(target) && !target.isOwn ? getSenderActions(target) : []),
@@ -90,7 +95,7 @@ export function MessageMenu({ item, isDirect, onClose }: MessageMenuProps) {
   return (
     <>
       {item && (
-        <ActionSheet visible title={t('menu.title')} actions={getActions(item)} onClose={onClose} />
+        <ActionSheet visible title={getTitle(item)} actions={getActions(item)} onClose={onClose} />
       )}
       {reportedId && (
         <ReportSheet

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,23 +9,23 @@ import { createThemedStyles, MIN_TARGET_SIZE, radii, spacing } from '@/core/them
 import { useCoalescedTask } from '@/core/useCoalescedTask';
 import { useServerFrame } from '@/services/realtime';
 import type { ThreadMessage } from '@/services/threads';
+import type { ApiSchemas } from '@/services/types';
 
 import { useThreadHistory } from '../hooks/useThreadHistory';
+import { seedPostThread } from '../messageCache';
 
 const PREVIEW_MESSAGE_COUNT = 3;
 const MIN_COUNT_REFETCH_INTERVAL_MS = 3_000;
 
-interface ReplyPreviewProps {
-  post: { threadId: string; replyCount: number };
-}
-
 /** Detail's Conversation section: the count and the latest replies, live. */
-export function ReplyPreview({ post: { threadId, replyCount } }: ReplyPreviewProps) {
+export function ReplyPreview({ post }: { post: ApiSchemas['Post'] }) {
+  const { threadId, replyCount } = post;
   const { t } = useTranslation(['chat', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
   const { query, messages } = useThreadHistory(threadId);
   useLiveReplyCount(threadId);
+  useEffect(() => seedPostThread(post), [post]);
 
   const hasWholeThread = !!query.data && !query.hasNextPage;
   const count = hasWholeThread ? messages.length : replyCount;

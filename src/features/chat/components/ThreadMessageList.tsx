@@ -5,9 +5,11 @@ import { FlatList, StyleSheet, View, type NativeScrollEvent } from 'react-native
 
 import { getEndReachedHandler, IconButton, NextPageFooter } from '@/components/ui';
 import { spacing } from '@/core/theme';
+import type { ThreadDetail } from '@/services/threads';
 
 import type { useThreadHistory } from '../hooks/useThreadHistory';
 import { buildThreadRows, isStoredMessage, type ThreadItem, type ThreadRow } from '../threadRows';
+import { ThreadIntro } from './ThreadIntro';
 import { ThreadMessageRow } from './ThreadMessageRow';
 
 const LATEST_THRESHOLD_POINTS = 120;
@@ -21,14 +23,14 @@ const SCROLL_ANCHORING = {
 
 interface ThreadMessageListProps {
   history: ReturnType<typeof useThreadHistory>;
-  showsSenders: boolean;
+  thread: ThreadDetail;
   onOpenMenu: (item: ThreadItem) => void;
 }
 
 /** Inverted, so the newest message stays above the keyboard. FlashList 2.0 cannot invert. */
 export function ThreadMessageList({
   history: { query, messages, items },
-  showsSenders,
+  thread,
   onOpenMenu,
 }: ThreadMessageListProps) {
   const { t } = useTranslation('chat');
@@ -59,7 +61,7 @@ export function ThreadMessageList({
         renderItem={({ item: { key: _key, ...row }, index }) => (
           <ThreadMessageRow
             {...row}
-            showsSender={showsSenders}
+            showsSender={thread.kind === 'post'}
             isNewest={index === 0}
             onOpenMenu={onOpenMenu}
           />
@@ -70,7 +72,9 @@ export function ThreadMessageList({
         keyboardShouldPersistTaps="handled"
         onScroll={(event) => trackPosition(event.nativeEvent)}
         onEndReached={getEndReachedHandler(query)}
-        ListFooterComponent={<NextPageFooter query={query} />}
+        ListFooterComponent={
+          query.hasNextPage ? <NextPageFooter query={query} /> : <ThreadIntro thread={thread} />
+        }
         contentContainerStyle={styles.content}
       />
       {seenSequence !== null && (
@@ -93,6 +97,12 @@ export function ThreadMessageList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  // The list is inverted, so `flex-end` puts a short thread at the top.
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   jumpButton: { position: 'absolute', right: spacing.lg, bottom: spacing.md },
 });

@@ -47,10 +47,7 @@ export function ConversationScreen({ route }: StaticScreenProps<StackRoutes['Con
       return <QueryFallback query={{ ...threadQuery, refetch }} skeleton={<ThreadSkeleton />} />;
     }
     if (history.items.length > 0) {
-      const showsSenders = thread.kind === 'post';
-      return (
-        <ThreadMessageList history={history} showsSenders={showsSenders} onOpenMenu={openMenu} />
-      );
+      return <ThreadMessageList history={history} thread={thread} onOpenMenu={openMenu} />;
     }
     if (history.query.data) return <EmptyThread thread={thread} />;
     return <QueryFallback query={history.query} skeleton={<ThreadSkeleton />} />;

@@ -1,6 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import {
   inboxQuery,
@@ -26,11 +26,10 @@ export function useInbox() {
     onSuccess: () => queryClient.invalidateQueries(unreadNotificationCountQuery),
   });
   const newestUnreadTime = unreadEntries[0]?.createdAt;
-  useFocusEffect(
-    useCallback(() => {
-      if (newestUnreadTime) markRead(newestUnreadTime);
-    }, [markRead, newestUnreadTime]),
-  );
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused && newestUnreadTime) markRead(newestUnreadTime);
+  }, [isFocused, markRead, newestUnreadTime]);
 
   return {
     query,
