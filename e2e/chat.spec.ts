@@ -123,3 +123,15 @@ test('a direct thread starts as a request and opens once accepted', async ({
   await typeAndSend(page, 'Thanks');
   await expect(benPage.getByRole('button', { name: /^Mara, 2 unread, Thanks/ })).toBeVisible();
 });
+
+test('the Messages tab is absent when the flag is off', async ({ page, openApp }) => {
+  await page.route('**/api/v1/config', async (route) => {
+    const response = await route.fetch();
+    const json = { ...(await response.json()), directMessagesEnabled: false };
+    await route.fulfill({ response, json });
+  });
+
+  await openApp({ user: await createUser(), path: '/nearby' });
+
+  await expect(page.getByRole('tab')).toHaveText(['Map', 'Near you', 'Circles']);
+});

@@ -69,9 +69,25 @@ test('empty and unavailable', async ({ openApp }) => {
   await captureScreen(page, 'chat-unavailable');
 });
 
+test('loading, failed and reconnecting', async ({ page, openApp }) => {
+  const lena = await createUser('Lena');
+  const { threadId } = await createPost(lena, OUTSKIRTS, { text: QUESTION });
+  // The history never answers, so its request times out.
+  await page.route('**/messages', () => undefined);
+  await page.routeWebSocket(/\/ws$/, (socket) => socket.close());
+  await openApp({ user: lena, path: `/threads/${threadId}` });
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'chat-loading');
+
+  await expect(page.getByText("Couldn't load this")).toBeVisible();
+  await expect(page.getByText('Reconnecting…')).toBeVisible();
+  await captureScreen(page, 'chat-failed');
+});
+
 test('messages tab', async ({ page, openApp }) => {
   const [maya, priya] = [await createUser('Maya'), await createUser('Priya')];
-  await sendRequest(page, maya, await createUser('Tom'), 'Do you have inner tubes in stock?');
+  const tom = await createUser('Tom');
+  const sentRequestId = await sendRequest(page, maya, tom, 'Do you have inner tubes in stock?');
   const threadId = await sendRequest(page, maya, priya, 'Is the cot still available?');
   await sendMessages(page, priya, threadId, ['It is!', 'Could you pick it up tomorrow at six?']);
   const omar = await createUser('Omar');
@@ -87,6 +103,10 @@ test('messages tab', async ({ page, openApp }) => {
   await page.goto(`/threads/${requestId}`);
   await expect(page.getByText('wants to message you')).toBeVisible();
   await captureScreen(page, 'chat-request');
+
+  await page.goto(`/threads/${sentRequestId}`);
+  await expect(page.getByText('Request sent.')).toBeVisible();
+  await captureScreen(page, 'chat-request-sent');
 });
 
 test('messages tab, empty', async ({ openApp }) => {

@@ -58,10 +58,10 @@ def notify_thread_members(*, message: Message, audience: Audience) -> None:
         filter(audience.includes, member_ids - {message.sender_id}), notification_type
     )
 
-    entries = Notification.objects.filter(thread=thread, recipient_id__in=recipient_ids)
+    entries = Notification.objects.filter(thread=thread)
     read_flags = dict(entries.values_list("recipient_id", "is_read"))
     changes = {"message": message, "is_read": False, "created_at": message.created_at}
-    entries.update(**changes)
+    entries.filter(recipient_id__in=recipient_ids).update(**changes)
     Notification.objects.bulk_create(
         Notification(
             recipient_id=user_id, type=notification_type, post=thread.post, thread=thread, **changes

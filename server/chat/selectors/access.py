@@ -4,15 +4,14 @@ from enum import StrEnum
 from uuid import UUID
 
 from django.conf import settings
-from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from accounts.models import User, UserBlock
-from chat.models import Message, RequestAnswer, Thread, ThreadKind, ThreadMember
+from chat.models import Message, RequestAnswer, Thread, ThreadKind
+from chat.selectors.thread_post import find_thread_post
 from common.errors import NotFoundError
-from posts.choices import LIVE_STATUSES
-from posts.models import Post
-from posts.selectors.access import get_viewer_id, get_visible_posts
+from posts.selectors.access import get_viewer_id
 
 
 class ThreadState(StrEnum):
@@ -23,15 +22,6 @@ class ThreadState(StrEnum):
     REQUEST_UNSENT = "request_unsent"
     REQUEST_SENT = "request_sent"
     REQUEST_RECEIVED = "request_received"
-
-
-def get_posts_with_visible_thread(viewer: User | None) -> QuerySet[Post]:
-    """Returns the viewer's visible posts, and the expired ones in whose thread they wrote."""
-    viewer_id = get_viewer_id(viewer)
-    is_live = Q(status__in=LIVE_STATUSES, expires_at__gt=timezone.now())
-    has_written = Exists(ThreadMember.objects.filter(Q(user_id=viewer_id), thread=OuterRef("id")))
-    posts = get_visible_posts(viewer, include_expired=True)
-    return posts.filter(is_live | Q(author_id=viewer_id) | has_written)
 
 
 def get_visible_direct_threads(viewer: User | None) -> QuerySet[Thread]:
@@ -50,17 +40,15 @@ def get_visible_thread(viewer: User | None, thread_id: UUID, *, lock: bool = Fal
     `lock` serializes the thread's writers. A post's thread is locked through the post's row, which
     exists before the thread's and which deleting the post also locks first.
     """
-    posts = get_posts_with_visible_thread(viewer).defer("point", "display_point")
-    direct_threads = get_visible_direct_threads(viewer).select_related("low_user", "high_user")
-    if lock:
-        posts = posts.select_for_update(of=("self",), no_key=True)
-        direct_threads = direct_threads.select_for_update(of=("self",), no_key=True)
-
-    if post := posts.filter(id=thread_id).first():
+    if post := find_thread_post(viewer, thread_id, lock=lock):
         thread = Thread.objects.filter(id=post.id).first()
         thread = thread or Thread(id=post.id, kind=ThreadKind.POST)
         thread.post = post
         return thread
+
+    direct_threads = get_visible_direct_threads(viewer).select_related("low_user", "high_user")
+    if lock:
+        direct_threads = direct_threads.select_for_update(of=("self",), no_key=True)
     if thread := direct_threads.filter(id=thread_id).first():
         return thread
     raise NotFoundError(f"Thread {thread_id} does not exist or is not visible.")

@@ -31,13 +31,20 @@ def get_visible_posts(viewer: User | None, *, include_expired: bool = False) -> 
     An owner also sees their scheduled, expired and hidden posts. `include_expired` grants the
     expired ones to anyone else, for callers that have checked a reason of their own.
     """
-    now = timezone.now()
-    viewer_id = get_viewer_id(viewer)
+    viewer_id, now = get_viewer_id(viewer), timezone.now()
+    return Post.objects.filter(
+        build_visible_filter(viewer_id, now, include_expired=include_expired)
+    )
+
+
+def build_visible_filter(
+    viewer_id: ViewerId, now: datetime | Expression, *, include_expired: bool
+) -> Q:
     is_published = Q(status__in=(*LIVE_STATUSES, PostStatus.EXPIRED), publish_at__lte=now)
     if not include_expired:
         is_published &= Q(status__in=LIVE_STATUSES, expires_at__gt=now)
     is_own = Q(author_id=viewer_id) & ~Q(status=PostStatus.DELETED)
-    return Post.objects.filter(is_published | is_own, _build_audience_filter(viewer_id))
+    return (is_published | is_own) & _build_audience_filter(viewer_id)
 
 
 def get_visible_post(viewer: User | None, post_id: UUID, *, include_expired: bool = False) -> Post:

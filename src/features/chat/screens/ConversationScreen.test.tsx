@@ -28,7 +28,7 @@ async function renderConversation(thread: Partial<ThreadDetail> = {}, isGuest = 
     viewer: isGuest ? undefined : buildMe(),
     params: { threadId: THREAD_ID },
   });
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
   await openSocket();
   return view;
 }
@@ -251,7 +251,7 @@ describe('sending', () => {
   it.each(['closed', 'request_sent'] as const)('has no input in state %s', async (state) => {
     await renderConversation({ state });
 
-    expect(screen.queryByRole('button', { name: 'Send' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Send' })).not.toBeOnTheScreen();
   });
 
   it('shows the input once a request is accepted', async () => {
@@ -292,6 +292,6 @@ describe('long press', () => {
     fireEvent(screen.getByText('Reply 1'), 'longPress');
 
     expect(screen.getByText('Block this post')).toBeOnTheScreen();
-    expect(screen.queryByText(/^Message (?!from)/)).toBeNull();
+    expect(screen.queryByText(/^Message (?!from)/)).not.toBeOnTheScreen();
   });
 });
