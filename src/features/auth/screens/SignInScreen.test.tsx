@@ -129,7 +129,7 @@ it.each([
   await waitFor(() => expect(adapters.authBrowser.openConsentPage).toHaveBeenCalled());
   await getGoogleButton();
 
-  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
   expect(getSessionStatus()).toBe('guest');
 });
 

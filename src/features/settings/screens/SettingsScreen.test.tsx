@@ -32,7 +32,7 @@ it('offers a guest Sign-in and the legal links only', async () => {
 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Privacy notice' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Sign out' })).not.toBeOnTheScreen();
 });
 
 it.each([
