@@ -26,7 +26,7 @@ export async function renderCompose({
   const result = await renderScreen(ComposeScreen, { viewer: buildMe(), ...options });
   await screen.findByRole('button', { name: /^(Publish|Retry)$/ });
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-  await waitFor(() => expect(screen.queryByText('Finding you…')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Finding you…')).not.toBeOnTheScreen());
   return result;
 }
 

@@ -214,7 +214,7 @@ describe('event', () => {
   it('is never anonymous', async () => {
     await renderEvent(buildMe({ defaultAnonymous: true }));
 
-    expect(screen.queryByRole('switch', { name: 'Post anonymously' })).toBeNull();
+    expect(screen.queryByRole('switch', { name: 'Post anonymously' })).not.toBeOnTheScreen();
     expect((await publishPost()).anonymous).toBe(false);
   });
 
