@@ -39,7 +39,7 @@ test('explore area', async ({ openApp }) => {
   await page.getByRole('button', { name: /Search for another place/ }).click();
   await captureScreen(page, 'explore-search-recent');
 
-  await searchForPlace(page, 'tromso', /^Tromsø/);
+  await searchForPlace(page, 'reykjavik', /^Reykjavík/);
   await expect(page.getByRole('heading', { name: /^Within/ })).toHaveCount(0);
   await captureScreen(page, 'explore-list-empty');
 });

@@ -58,12 +58,12 @@ it.each([false, true])('offers no posting on the map or the list (empty: %s)', a
   const postingButton = { name: /New post|Post the first/ };
   await renderExplore({ center: CENTER }, { isEmpty });
   await screen.findByText(isEmpty ? /^Nothing within/ : '1 post');
-  expect(screen.queryByRole('button', postingButton)).toBeNull();
+  expect(screen.queryByRole('button', postingButton)).not.toBeOnTheScreen();
 
   await pressButton('Show list');
 
   await screen.findByText(isEmpty ? /^Nothing within/ : 'Free boxes');
-  expect(screen.queryByRole('button', postingButton)).toBeNull();
+  expect(screen.queryByRole('button', postingButton)).not.toBeOnTheScreen();
 });
 
 it('opens a heat spot at street level', async () => {

@@ -54,7 +54,7 @@ it('marks sample places, and does not credit them to OpenStreetMap', async () =>
   typeText('mill');
 
   expect(await screen.findByText('Sample data')).toBeOnTheScreen();
-  expect(screen.queryByText(ATTRIBUTION)).toBeNull();
+  expect(screen.queryByText(ATTRIBUTION)).not.toBeOnTheScreen();
 });
 
 it('selects the first result with the search key', async () => {
@@ -132,7 +132,7 @@ describe('recent searches', () => {
 
     pressButton('Clear recent searches');
 
-    expect(screen.queryByText('Mill Road')).toBeNull();
+    expect(screen.queryByText('Mill Road')).not.toBeOnTheScreen();
   });
 
   it('clears them on sign-out', async () => {
@@ -141,6 +141,6 @@ describe('recent searches', () => {
 
     await act(endSession);
 
-    await waitFor(() => expect(screen.queryByText('Mill Road')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Mill Road')).not.toBeOnTheScreen());
   });
 });
