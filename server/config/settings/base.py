@@ -15,7 +15,6 @@ env = environ.Env()
 env.read_env(BASE_DIR / ".env")
 
 INSTALLED_APPS = [
-    "django.contrib.admin",
     "django.contrib.auth",
     "django.contrib.contenttypes",
     "django.contrib.messages",
@@ -33,6 +32,8 @@ INSTALLED_APPS = [
     "chat",
     "notifications",
     "moderation",
+    # After moderation, whose admin/base_site.html has to take precedence.
+    "django.contrib.admin",
 ]
 
 MIDDLEWARE = [
