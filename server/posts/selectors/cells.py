@@ -14,7 +14,7 @@ from posts.grid import list_cells_in_radius
 from posts.models import Post
 from posts.models.post import HAS_LIVE_STATUS
 from posts.selectors.area import AreaSearch, build_search_filter
-from posts.selectors.compiled_query import CompiledQuery, Parameter
+from posts.selectors.compiled_query import CompiledQuery, Parameter, format_array
 from posts.selectors.context import ReadContext
 
 CELLS = Parameter("cells", ArrayField(BigIntegerField()))
@@ -67,7 +67,7 @@ def get_search_values(context: ReadContext, search: AreaSearch) -> dict[str, obj
 
 def count_posts_by_cell(context: ReadContext, search: AreaSearch) -> list[CellCount]:
     cells = list_cells_in_radius(search.center, search.radius_meters)
-    return _COUNT_QUERY.fetch_rows(**get_search_values(context, search), cells=cells)
+    return _COUNT_QUERY.fetch_rows(**get_search_values(context, search), cells=format_array(cells))
 
 
 _COUNT_QUERY = CompiledQuery(

@@ -4,9 +4,10 @@ Building and compiling the map's and the list's querysets takes longer than Post
 run them.
 """
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from functools import cached_property
 from typing import Any, Generic, TypeVar
+from uuid import UUID
 
 from django.contrib.postgres.fields import ArrayField
 from django.db import connection
@@ -53,6 +54,11 @@ class CompiledQuery(Generic[RowT]):
             cursor.adapters.register_loader("timestamptz", _TIMESTAMP_LOADER)
             cursor.execute(sql, arguments)
             return [self._row_type(*columns) for columns in cursor.fetchall()]
+
+
+def format_array(values: Iterable[int | UUID]) -> str:
+    """Return an array parameter's value. psycopg converts a long list many times more slowly."""
+    return "{" + ",".join(map(str, values)) + "}"
 
 
 # Null for a guest.

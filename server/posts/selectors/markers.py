@@ -30,7 +30,7 @@ from posts.selectors.cells import (
     get_posts_in_radius,
     get_search_values,
 )
-from posts.selectors.compiled_query import VIEWER_ID, CompiledQuery, Parameter
+from posts.selectors.compiled_query import VIEWER_ID, CompiledQuery, Parameter, format_array
 from posts.selectors.context import ReadContext
 from posts.selectors.photos import build_is_seen_expression, build_photo_url, build_thumbnail_url
 
@@ -60,7 +60,7 @@ def fetch_cell_markers(
     context: ReadContext, search: AreaSearch, cells: list[int]
 ) -> list[MarkerRow]:
     """Return every matching post in `cells`."""
-    return _CELL_QUERY.fetch_rows(**get_search_values(context, search), cells=cells)
+    return _CELL_QUERY.fetch_rows(**get_search_values(context, search), cells=format_array(cells))
 
 
 def fetch_priority_markers(
@@ -72,7 +72,7 @@ def fetch_priority_markers(
     """
     return _PRIORITY_QUERY.fetch_rows(
         **get_search_values(context, search),
-        cells=cells,
+        cells=format_array(cells),
         first_cell=min(cells, default=0),
         last_cell=max(cells, default=0),
     )

@@ -8,7 +8,7 @@ from common.errors import NotFoundError
 from posts import schemas
 from posts.expressions import EqualsAny
 from posts.models import Photo, PhotoView
-from posts.selectors.compiled_query import POST_IDS, VIEWER_ID, CompiledQuery
+from posts.selectors.compiled_query import POST_IDS, VIEWER_ID, CompiledQuery, format_array
 from posts.selectors.context import ReadContext
 
 
@@ -36,7 +36,9 @@ def build_is_seen_expression(photo_id_field: str) -> Exists:
 def load_photos(context: ReadContext, post_ids: list[UUID]) -> dict[UUID, list[schemas.Photo]]:
     """Return the photos of posts that passed the access check, by post id, in upload order."""
     photos: dict[UUID, list[schemas.Photo]] = defaultdict(list)
-    for row in _PHOTO_QUERY.fetch_rows(viewer_id=context.viewer_id, post_ids=post_ids):
+    for row in _PHOTO_QUERY.fetch_rows(
+        viewer_id=context.viewer_id, post_ids=format_array(post_ids)
+    ):
         url = build_photo_url(context.base_url, row.id)
         photos[row.post_id].append(
             schemas.Photo(

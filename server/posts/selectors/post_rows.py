@@ -19,7 +19,7 @@ from posts.choices import (
 )
 from posts.expressions import EqualsAny, Latitude, Longitude
 from posts.models import AlertVote, Post, PostHeart, Rsvp
-from posts.selectors.compiled_query import POST_IDS, VIEWER_ID, CompiledQuery
+from posts.selectors.compiled_query import POST_IDS, VIEWER_ID, CompiledQuery, format_array
 
 
 class PostRow(NamedTuple):
@@ -72,7 +72,7 @@ class PostRow(NamedTuple):
 
 def fetch_post_rows(viewer_id: UUID | None, post_ids: list[UUID]) -> list[PostRow]:
     """Return the rows in no particular order, without those of deleted posts."""
-    return _ROW_QUERY.fetch_rows(viewer_id=viewer_id, post_ids=post_ids)
+    return _ROW_QUERY.fetch_rows(viewer_id=viewer_id, post_ids=format_array(post_ids))
 
 
 _IS_OWNER = Q(author_id=VIEWER_ID)
