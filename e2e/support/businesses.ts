@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import type { GeoPoint } from '@/core/geo';
 import type { Business, BusinessValues } from '@/services/businesses';
 
@@ -27,3 +29,24 @@ export async function grantPro(
 ) {
   await owner.api.put(`${SERVER_URL}/dev/billing/subscription`, { expiresAt });
 }
+
+/** Fills the editor's required fields, with the pin at the device's position. */
+export async function fillBusinessBasics(page: Page) {
+  await page.getByLabel('Business name').fill('Corner Bakery');
+  await page.getByLabel('Address').fill('12 Market Street');
+  await page.getByRole('button', { name: /Place it on the map/ }).click();
+  await page.getByRole('button', { name: 'Use this spot' }).click();
+}
+
+/** Enters 07:00–13:00 and 15:00–18:00 for every day, and leaves the sheet open. */
+export async function enterSplitHours(page: Page) {
+  await page.getByRole('button', { name: /^Monday/ }).click();
+  await page.getByRole('radio', { name: 'Open', exact: true }).click();
+  await page.getByLabel('Opens, period 1').fill('07:00');
+  await page.getByLabel('Closes, period 1').fill('13:00');
+  await page.getByRole('button', { name: 'Add more hours' }).click();
+  await page.getByRole('checkbox', { name: 'Every day' }).click();
+}
+
+export const clickButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click();

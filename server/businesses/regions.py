@@ -8,10 +8,13 @@ from anyascii import anyascii
 
 from businesses.schemas import Region
 
+# The database's own name, "Britain (UK)", is not one that people search for.
+COUNTRY_NAME_OVERRIDES = {"GB": "United Kingdom"}
+
 
 @cache
 def list_regions() -> list[Region]:
-    country_names = {row[0]: row[1] for row in read_table("iso3166.tab")}
+    country_names = {row[0]: row[1] for row in read_table("iso3166.tab")} | COUNTRY_NAME_OVERRIDES
     regions = [
         Region(
             country_code=country_code,

@@ -20,7 +20,8 @@ class ChatCompletionsView(PublicView):
 
     @extend_schema(exclude=True)
     def post(self, request: Request) -> Response:
-        facts = json.loads(request.data["messages"][-1]["content"])
+        messages = json.loads(request.body)["messages"]
+        facts = json.loads(messages[-1]["content"])
         topic = facts["draft"].rstrip(".!") or DEFAULT_TOPIC
         ideas = [
             template.format(topic=topic, **facts)[:MAX_IDEA_LENGTH] for template in SAMPLE_TEMPLATES

@@ -6,6 +6,7 @@ import type { ApiSchemas } from './types';
 
 export type Business = ApiSchemas['Business'];
 export type BusinessValues = ApiSchemas['CreateBusinessRequest'];
+export type BusinessChanges = ApiSchemas['UpdateBusinessRequest'];
 export type BusinessRegion = ApiSchemas['Region'];
 
 export function businessQuery(businessId: string) {
@@ -45,9 +46,9 @@ export async function createBusiness(values: BusinessValues): Promise<Business> 
 
 export async function updateBusiness(
   businessId: string,
-  values: BusinessValues,
+  changes: BusinessChanges,
 ): Promise<Business> {
-  return (await apiClient.patch<Business>(`/businesses/${businessId}`, values)).data;
+  return (await apiClient.patch<Business>(`/businesses/${businessId}`, changes)).data;
 }
 
 export async function uploadLogo(businessId: string, form: FormData): Promise<Business> {

@@ -16,15 +16,9 @@ export const MAX_DIFFERENTIATOR_CODE_POINTS = 500;
 
 export const SOCIAL_NETWORKS = ['instagram', 'facebook', 'tiktok'] as const;
 
-const TEXT_FIELDS = [
-  'name',
-  'address',
-  'whatsapp',
-  'phone',
-  'website',
-  ...SOCIAL_NETWORKS,
-  'differentiator',
-] as const;
+export const CONTACT_FIELDS = ['whatsapp', 'phone', 'website', ...SOCIAL_NETWORKS] as const;
+
+const TEXT_FIELDS = ['name', 'address', ...CONTACT_FIELDS, 'differentiator'] as const;
 
 /** Null leaves the stored logo as it is. */
 export type LogoChange = LocalPhoto | 'remove' | null;

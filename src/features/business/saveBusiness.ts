@@ -8,11 +8,12 @@ import {
   updateBusiness,
   uploadLogo,
   type Business,
+  type BusinessChanges,
   type BusinessValues,
 } from '@/services/businesses';
 import { invalidatePosts } from '@/services/postCache';
 
-import type { LogoChange } from './businessForm';
+import { CONTACT_FIELDS, type LogoChange } from './businessForm';
 
 async function createOrUpdateBusiness(values: BusinessValues): Promise<Business> {
   try {
@@ -27,6 +28,15 @@ async function createOrUpdateBusiness(values: BusinessValues): Promise<Business>
   }
 }
 
+/** A stored contact that the server's rules no longer accept must not block other changes. */
+function omitUnchangedContacts(business: Business, values: BusinessValues): BusinessChanges {
+  const changes = { ...values };
+  for (const name of CONTACT_FIELDS) {
+    if (values[name] === (business[name] ?? '')) delete changes[name];
+  }
+  return changes;
+}
+
 function publishChange(business: Business): void {
   cacheBusiness(business);
   // Posts and markers carry the business's name and logo.
@@ -38,7 +48,7 @@ export async function saveProfile(
   values: BusinessValues,
 ): Promise<Business> {
   const savedBusiness = await (business
-    ? updateBusiness(business.id, values)
+    ? updateBusiness(business.id, omitUnchangedContacts(business, values))
     : createOrUpdateBusiness(values));
   publishChange(savedBusiness);
   return savedBusiness;

@@ -12,7 +12,7 @@ import { businessPostsQuery } from '@/services/posts';
 
 import { HiddenBusinessNotice } from '../HiddenBusinessNotice';
 import { BusinessDetails } from './BusinessDetails';
-import { BusinessHeading } from './BusinessHeading';
+import { BusinessHeading, MAP_OVERLAP } from './BusinessHeading';
 import { BusinessMenu } from './BusinessMenu';
 import { ContactButtons } from './ContactButtons';
 import { TodayPosts } from './TodayPosts';
@@ -46,6 +46,7 @@ export function BusinessCardContent({ business, query }: BusinessCardContentProp
         <MapPreview
           point={{ lat: business.lat, lng: business.lng }}
           color={colors.business}
+          padding={{ top: insets.top, right: 0, bottom: MAP_OVERLAP, left: 0 }}
           accessibilityLabel={t('card.map', { address: business.address })}
           style={[styles.map, { height: MAP_HEIGHT + insets.top }]}
         />

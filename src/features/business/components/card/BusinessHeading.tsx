@@ -13,7 +13,7 @@ import { describeOpenStatus } from '../../openingHours';
 import { BusinessLogo } from '../BusinessLogo';
 import { HeartButton } from './HeartButton';
 
-const MAP_OVERLAP = 28;
+export const MAP_OVERLAP = 28;
 
 export function BusinessHeading({ business }: { business: Business }) {
   const { t } = useTranslation('business');
@@ -29,25 +29,20 @@ export function BusinessHeading({ business }: { business: Business }) {
       <AppText variant="largeTitle" role="heading">
         {business.name}
       </AppText>
-      {!!(status ?? distance) && (
-        <AppText color="textMuted">
-          {!!status && (
-            <AppText
-              variant="bodyStrong"
-              color={business.openStatus?.isOpen ? 'success' : 'danger'}
-            >
-              {status}
-            </AppText>
-          )}
-          {!!status && !!distance && ' · '}
-          {!!distance && t('card.distance', { distance })}
-        </AppText>
-      )}
+      <View style={styles.statusRow}>
+        {!!status && (
+          <AppText variant="bodyStrong" color={business.openStatus?.isOpen ? 'success' : 'danger'}>
+            {status}
+          </AppText>
+        )}
+        {!!distance && <AppText color="textMuted">{t('card.distance', { distance })}</AppText>}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs, marginTop: -MAP_OVERLAP },
+  statusRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   logoRow: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between' },
 });

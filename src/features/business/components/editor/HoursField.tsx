@@ -8,7 +8,7 @@ import { Icon, ListRow, RowGroup } from '@/components/ui';
 import { iconSizes, spacing } from '@/core/theme';
 
 import type { BusinessFormValues } from '../../businessForm';
-import { WEEKDAYS, type Weekday } from '../../openingHours';
+import { hasOverlap, WEEKDAYS, type Weekday } from '../../openingHours';
 import { DayHoursText } from '../DayHoursText';
 import { DayHoursSheet } from './DayHoursSheet';
 import { FieldError } from './FieldError';
@@ -24,6 +24,7 @@ export function HoursField({ control }: { control: Control<BusinessFormValues> }
           <ListRow
             key={day}
             label={t(`weekdays.${day}`)}
+            description={hasOverlap(field.value[day]) ? t('errors.hours_overlap') : undefined}
             trailing={
               <>
                 <DayHoursText intervals={field.value[day]} />
