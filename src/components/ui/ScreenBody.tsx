@@ -1,6 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, spacing } from '@/core/theme';
@@ -11,12 +15,14 @@ interface ScreenBodyProps extends Pick<
 > {
   /** Stays above the keyboard and the home bar. Usually the submit button. */
   footer?: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
 /** A screen's scrolling content, with gutters. It keeps the focused field clear of the keyboard. */
 export function ScreenBody({
   footer,
+  scrollRef,
   children,
   refreshControl,
   contentContainerStyle,
@@ -27,6 +33,7 @@ export function ScreenBody({
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + spacing.xl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

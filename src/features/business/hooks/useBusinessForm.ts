@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { useDiscardConfirmation } from '@/components/ui';
 import { RequestError } from '@/core/network';
@@ -37,6 +38,8 @@ export function useBusinessForm(
   const form = useForm({
     resolver: zodResolver(businessFormSchema),
     defaultValues: toFormValues(business),
+    // FormBody scrolls to the first error instead, which also works for the point and the hours.
+    shouldFocusError: false,
   });
   const { isDirty, isSubmitSuccessful } = form.formState;
 
@@ -59,10 +62,9 @@ export function useBusinessForm(
 
   const showSaveError = (error: unknown) => {
     const fieldErrors = error instanceof RequestError ? Object.entries(error.fields) : [];
-    // Reversed, so that the first field with an error keeps the focus.
-    for (const [path, [code = 'invalid']] of fieldErrors.reverse()) {
+    for (const [path, [code = 'invalid']] of fieldErrors) {
       const field = getFormField(path);
-      if (field) form.setError(field, { message: describeErrorCode(code) }, { shouldFocus: true });
+      if (field) form.setError(field, { message: describeErrorCode(code) });
     }
     form.setError('root', { message: describeError(error) });
   };
@@ -83,6 +85,9 @@ export function useBusinessForm(
   return {
     form,
     deviceRegion,
-    submit: () => void form.handleSubmit(saveBusiness, showValidationError)(),
+    submit: () => {
+      Keyboard.dismiss();
+      void form.handleSubmit(saveBusiness, showValidationError)();
+    },
   };
 }

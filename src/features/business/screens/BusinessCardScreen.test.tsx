@@ -23,7 +23,7 @@ async function renderCard(overrides: Partial<Business> = {}, { isGuest = false }
     viewer: isGuest ? undefined : buildMe(),
   });
   await screen.findByText('Corner Bakery');
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
   return view;
 }
 
@@ -52,7 +52,9 @@ it.each([
 it('omits the buttons that have no data', async () => {
   await renderCard();
 
-  expect(screen.queryByRole('button', { name: /Message|Call|Instagram|today/i })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /Message|Call|Instagram|today/i }),
+  ).not.toBeOnTheScreen();
 });
 
 it('says so when a link cannot open', async () => {

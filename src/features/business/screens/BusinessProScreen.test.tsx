@@ -82,7 +82,7 @@ it('offers Restore instead of a second purchase when only the store has Pro', as
   await renderProScreen(createBilling(buildStatus('active', PRO_UNTIL)));
 
   expect(await screen.findByRole('button', { name: 'Restore purchase' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: SUBSCRIBE })).toBeNull();
+  expect(screen.queryByRole('button', { name: SUBSCRIBE })).not.toBeOnTheScreen();
 });
 
 it('says so when there is nothing to restore', async () => {

@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Button, FormTextField, Notice, RowGroup, ScreenBody } from '@/components/ui';
+import { AppText, Button, FormTextField, Notice, RowGroup } from '@/components/ui';
 import { useIsOnline } from '@/core/network';
 import { useAdapters } from '@/platform';
 
@@ -14,6 +14,7 @@ import { useOwnBusiness } from '../../hooks/useOwnBusiness';
 import { HiddenBusinessNotice } from '../HiddenBusinessNotice';
 import { ProLock } from '../ProLock';
 import { ContactFields } from './ContactFields';
+import { FieldAnchor, FormBody } from './FormBody';
 import { HoursField } from './HoursField';
 import { LogoField } from './LogoField';
 import { PointField } from './PointField';
@@ -45,7 +46,9 @@ export function BusinessForm() {
   };
 
   return (
-    <ScreenBody
+    <FormBody
+      errors={formState.errors}
+      submitCount={formState.submitCount}
       footer={
         <>
           {!isOnline && <Notice icon={WifiOff} message={t('editor.offline')} />}
@@ -68,43 +71,55 @@ export function BusinessForm() {
           {t('editor.intro')}
         </AppText>
       )}
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('editor.name')}
-        autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('address')}
-      />
-      <FormTextField
-        control={control}
-        name="address"
-        label={t('editor.address')}
-        placeholder={t('editor.addressPlaceholder')}
-        autoCapitalize="words"
-        autoComplete="street-address"
-      />
-      <PointField control={control} onPlaceName={fillEmptyAddress} />
-      <RegionField control={control} deviceRegion={deviceRegion} />
-      <HoursField control={control} />
-      <ContactFields control={control} />
-      {isPro && (
+      <FieldAnchor name="name">
         <FormTextField
           control={control}
-          name="differentiator"
-          label={t('features.differentiator.label')}
-          placeholder={t('editor.differentiatorPlaceholder')}
-          hint={t('editor.differentiatorHint')}
-          maxCodePoints={MAX_DIFFERENTIATOR_CODE_POINTS}
-          multiline
+          name="name"
+          label={t('editor.name')}
+          autoCapitalize="words"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('address')}
         />
+      </FieldAnchor>
+      <FieldAnchor name="address">
+        <FormTextField
+          control={control}
+          name="address"
+          label={t('editor.address')}
+          placeholder={t('editor.addressPlaceholder')}
+          autoCapitalize="words"
+          autoComplete="street-address"
+        />
+      </FieldAnchor>
+      <FieldAnchor name="point">
+        <PointField control={control} onPlaceName={fillEmptyAddress} />
+      </FieldAnchor>
+      <FieldAnchor name="region">
+        <RegionField control={control} deviceRegion={deviceRegion} />
+      </FieldAnchor>
+      <FieldAnchor name="hours">
+        <HoursField control={control} />
+      </FieldAnchor>
+      <ContactFields control={control} />
+      {isPro && (
+        <FieldAnchor name="differentiator">
+          <FormTextField
+            control={control}
+            name="differentiator"
+            label={t('features.differentiator.label')}
+            placeholder={t('editor.differentiatorPlaceholder')}
+            hint={t('editor.differentiatorHint')}
+            maxCodePoints={MAX_DIFFERENTIATOR_CODE_POINTS}
+            multiline
+          />
+        </FieldAnchor>
       )}
       {business && !isPro && (
         <RowGroup>
           <ProLock feature="differentiator" />
         </RowGroup>
       )}
-    </ScreenBody>
+    </FormBody>
   );
 }
