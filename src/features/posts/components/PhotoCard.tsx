@@ -53,4 +53,6 @@ export function PhotoCard({
   );
 }
 
-const styles = StyleSheet.create({ card: { position: 'absolute', overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  card: { position: 'absolute', overflow: 'hidden', pointerEvents: 'none' },
+});

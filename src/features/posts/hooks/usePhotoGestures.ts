@@ -41,7 +41,7 @@ export function usePhotoGestures({
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
-  const dragMode = useSharedValue<'move' | 'page' | 'dismiss'>('page');
+  const dragMode = useSharedValue<'move' | 'page' | 'dismiss' | null>(null);
 
   const resetZoom = () => {
     'worklet';
@@ -59,13 +59,12 @@ export function usePhotoGestures({
   };
 
   const pan = Gesture.Pan()
-    .withTestId('photo-pan')
     .maxPointers(1)
-    .onStart(({ velocityX, velocityY }) => {
-      if (scale.get() > 1) dragMode.set('move');
-      else dragMode.set(Math.abs(velocityY) > Math.abs(velocityX) ? 'dismiss' : 'page');
-    })
+    .onStart(() => dragMode.set(scale.get() > 1 ? 'move' : null))
     .onChange(({ changeX, changeY, translationX, translationY }) => {
+      if (dragMode.get() === null && (translationX !== 0 || translationY !== 0)) {
+        dragMode.set(Math.abs(translationY) > Math.abs(translationX) ? 'dismiss' : 'page');
+      }
       if (dragMode.get() === 'move') moveZoomedCard(changeX, changeY);
       else if (dragMode.get() === 'dismiss') offsetY.set(translationY);
       else page.set(clamp(index - translationX / pageWidth, -0.15, photoCount - 0.85));
