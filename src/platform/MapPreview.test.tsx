@@ -30,7 +30,7 @@ it('draws an area without a dot that would suggest an exact point', () => {
   const { circles } = renderPreview({ radiusMeters: 300 });
 
   expect(circles).toMatchObject([{ center: POINT, radiusMeters: 300 }]);
-  expect(screen.queryByTestId('map-marker')).toBeNull();
+  expect(screen.queryByTestId('map-marker')).not.toBeOnTheScreen();
 });
 
 it('zooms out one level for an area twice as wide', () => {

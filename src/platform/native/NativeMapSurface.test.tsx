@@ -171,7 +171,7 @@ it('draws a solid circle without a polyline', () => {
     radius: 1000,
     strokeColor: 'grey',
   });
-  expect(screen.queryByTestId('polyline')).toBeNull();
+  expect(screen.queryByTestId('polyline')).not.toBeOnTheScreen();
 });
 
 it('dashes a circle with a polyline, in pixels on Android and in metres on iOS', () => {

@@ -129,7 +129,7 @@ describe('controls', () => {
 
     fireEvent.press(screen.getByRole('checkbox', { name: 'Posts', checked: true }));
 
-    expect(screen.queryByRole('button', { name: QUESTION })).toBeNull();
+    expect(screen.queryByRole('button', { name: QUESTION })).not.toBeOnTheScreen();
     await waitFor(() => expect(getLatestParams().layers).toBe('alerts,events,businesses,circles'));
   });
 
@@ -177,7 +177,7 @@ describe('controls', () => {
 
     moveCamera({ center: { lat: DEVICE_POSITION.lat + 0.017, lng: DEVICE_POSITION.lng } });
 
-    expect(screen.queryByText(/beyond your/)).toBeNull();
+    expect(screen.queryByText(/beyond your/)).not.toBeOnTheScreen();
   });
 
   it("recentres on the viewer's position", async () => {
@@ -277,7 +277,7 @@ describe('states', () => {
 
     await act(() => jest.advanceTimersByTimeAsync(6 * 60_000));
 
-    expect(screen.queryByRole('button', { name: QUESTION })).toBeNull();
+    expect(screen.queryByRole('button', { name: QUESTION })).not.toBeOnTheScreen();
     expect(screen.getByText('0 posts')).toBeOnTheScreen();
   });
 
