@@ -34,7 +34,10 @@ def build_caches(redis_url: str) -> dict[str, Any]:
         "default": {
             "BACKEND": "django.core.cache.backends.redis.RedisCache",
             "LOCATION": redis_url,
-            "OPTIONS": REDIS_TIMEOUT_OPTIONS,
+            "OPTIONS": {
+                **REDIS_TIMEOUT_OPTIONS,
+                "pool_class": "common.redis_pool.SharedConnectionPool",
+            },
         }
     }
 
