@@ -1,4 +1,4 @@
-import { STORAGE_KEYS } from '../dev/browser/previewDevice';
+import { PREVIEW_STORAGE_KEYS } from '../dev/browser/previewDevice';
 import { createUser, expect, test } from './support';
 import { searchForPlace } from './support/places';
 
@@ -43,7 +43,7 @@ test('shows the cached posts of the last area after an offline start elsewhere',
       const device = JSON.parse(localStorage.getItem(key));
       localStorage.setItem(key, JSON.stringify({ ...device, position: newPosition }));
     },
-    [STORAGE_KEYS.device, { ...position, lat: position.lat + 0.1 }] as const,
+    [PREVIEW_STORAGE_KEYS.device, { ...position, lat: position.lat + 0.1 }] as const,
   );
 
   await page.reload();

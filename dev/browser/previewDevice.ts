@@ -17,7 +17,7 @@ export interface PreviewDevice {
   hasPush: boolean;
 }
 
-export const STORAGE_KEYS = {
+export const PREVIEW_STORAGE_KEYS = {
   device: 'preview.device',
   session: 'preview.session',
   calendar: 'preview.calendar',
@@ -38,7 +38,9 @@ const DEFAULT_DEVICE: PreviewDevice = {
 };
 
 function readOverrides(): Partial<PreviewDevice> {
-  return JSON.parse(localStorage.getItem(STORAGE_KEYS.device) ?? '{}') as Partial<PreviewDevice>;
+  return JSON.parse(
+    localStorage.getItem(PREVIEW_STORAGE_KEYS.device) ?? '{}',
+  ) as Partial<PreviewDevice>;
 }
 
 export function readPreviewDevice(): PreviewDevice {
@@ -46,5 +48,8 @@ export function readPreviewDevice(): PreviewDevice {
 }
 
 export function updatePreviewDevice(changes: Partial<PreviewDevice>): void {
-  localStorage.setItem(STORAGE_KEYS.device, JSON.stringify({ ...readOverrides(), ...changes }));
+  localStorage.setItem(
+    PREVIEW_STORAGE_KEYS.device,
+    JSON.stringify({ ...readOverrides(), ...changes }),
+  );
 }

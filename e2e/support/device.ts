@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { STORAGE_KEYS } from '../../dev/browser/previewDevice';
+import { PREVIEW_STORAGE_KEYS } from '../../dev/browser/previewDevice';
 
 export const goOffline = (page: Page) => page.context().setOffline(true);
 export const goOnline = (page: Page) => page.context().setOffline(false);
@@ -9,6 +9,6 @@ export const goOnline = (page: Page) => page.context().setOffline(false);
 export function readCalendarEntries(page: Page) {
   return page.evaluate(
     (key) => JSON.parse(localStorage.getItem(key) ?? '[]'),
-    STORAGE_KEYS.calendar,
+    PREVIEW_STORAGE_KEYS.calendar,
   );
 }

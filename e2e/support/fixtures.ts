@@ -6,7 +6,7 @@ import type { GeoPoint } from '@/core/geo';
 
 import {
   DEMO_TOWN_CENTER,
-  STORAGE_KEYS,
+  PREVIEW_STORAGE_KEYS,
   type PreviewDevice,
 } from '../../dev/browser/previewDevice';
 import { E2E_API_PORT } from '../../dev/scripts/environment';
@@ -57,12 +57,12 @@ function derivePosition(seed: string): GeoPoint {
 
 async function loadApp(page: Page, { user, path = '/', ...device }: OpenAppOptions) {
   const entries = {
-    [STORAGE_KEYS.device]: {
+    [PREVIEW_STORAGE_KEYS.device]: {
       apiPort: String(E2E_API_PORT),
       locationPermission: 'granted',
       ...device,
     },
-    ...(user && { [STORAGE_KEYS.session]: user.credentials }),
+    ...(user && { [PREVIEW_STORAGE_KEYS.session]: user.credentials }),
   };
   await page.addInitScript((initialEntries) => {
     // NetInfo prefers this API, which does not report Playwright's offline mode.

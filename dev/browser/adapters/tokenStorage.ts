@@ -1,9 +1,9 @@
 import type { TokenStorage } from '@/platform';
 
-import { STORAGE_KEYS } from '../previewDevice';
+import { PREVIEW_STORAGE_KEYS } from '../previewDevice';
 
 export const browserTokenStorage: TokenStorage = {
-  read: async () => localStorage.getItem(STORAGE_KEYS.session),
-  write: async (value) => localStorage.setItem(STORAGE_KEYS.session, value),
-  clear: async () => localStorage.removeItem(STORAGE_KEYS.session),
+  read: async () => localStorage.getItem(PREVIEW_STORAGE_KEYS.session),
+  write: async (value) => localStorage.setItem(PREVIEW_STORAGE_KEYS.session, value),
+  clear: async () => localStorage.removeItem(PREVIEW_STORAGE_KEYS.session),
 };

@@ -95,6 +95,14 @@ export const avatarColors = [
   amber[700],
 ] as const;
 
+/** Google's branding rules fix its logo's colours in both schemes. */
+export const googleColors = {
+  red: '#ea4335',
+  yellow: '#fbbc05',
+  green: '#34a853',
+  blue: '#4285f4',
+};
+
 export interface AppTheme {
   scheme: 'light' | 'dark';
   colors: Record<ColorToken, string>;

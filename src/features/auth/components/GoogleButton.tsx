@@ -3,14 +3,20 @@ import { ActivityIndicator } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText, Touchable } from '@/components/ui';
-import { createThemedStyles, iconSizes, radii, spacing, useAppTheme } from '@/core/theme';
+import {
+  createThemedStyles,
+  googleColors,
+  iconSizes,
+  radii,
+  spacing,
+  useAppTheme,
+} from '@/core/theme';
 
-// Google's branding rules fix these colours in both schemes.
 const LOGO_STROKES = [
-  { color: '#ea4335', path: 'M18.05 5.97A8.7 8.7 0 0 0 4.24 8.09' },
-  { color: '#fbbc05', path: 'M4.24 8.09A8.7 8.7 0 0 0 4.24 15.91' },
-  { color: '#34a853', path: 'M4.24 15.91A8.7 8.7 0 0 0 17.75 18.52' },
-  { color: '#4285f4', path: 'M17.75 18.52A8.7 8.7 0 0 0 20.7 12.2H12' },
+  { color: googleColors.red, path: 'M18.05 5.97A8.7 8.7 0 0 0 4.24 8.09' },
+  { color: googleColors.yellow, path: 'M4.24 8.09A8.7 8.7 0 0 0 4.24 15.91' },
+  { color: googleColors.green, path: 'M4.24 15.91A8.7 8.7 0 0 0 17.75 18.52' },
+  { color: googleColors.blue, path: 'M17.75 18.52A8.7 8.7 0 0 0 20.7 12.2H12' },
 ];
 
 interface GoogleButtonProps {

@@ -2,14 +2,13 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Icon, Notice, Touchable } from '@/components/ui';
+import { AppText, FieldError, Icon, Notice, Touchable } from '@/components/ui';
 import { createThemedStyles, iconSizes, radii, spacing } from '@/core/theme';
 import { isUrgentAlert, POST_TYPE_ICONS } from '@/features/posts';
 import { useAdapters } from '@/platform';
 
 import { getAlertPrefill, hasOwnText } from '../draftValues';
 import type { DraftForm } from '../hooks/useDraftForm';
-import { FieldError } from './FieldError';
 
 const ALERT_TYPES = [
   'emergency',

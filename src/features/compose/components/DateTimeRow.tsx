@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui';
+import { AppText, FieldError } from '@/components/ui';
 import { spacing } from '@/core/theme';
 import { useAdapters } from '@/platform';
-
-import { FieldError } from './FieldError';
 
 interface DateTimeRowProps {
   label: string;

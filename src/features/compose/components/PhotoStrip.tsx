@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, PhotoSourceSheet, Touchable } from '@/components/ui';
+import { AppText, FieldError, Icon, PhotoSourceSheet, Touchable } from '@/components/ui';
 import { createThemedStyles, radii, spacing, useAppTheme } from '@/core/theme';
 
 import { getCoverPhoto } from '../draftValues';
@@ -11,7 +11,6 @@ import type { DraftForm } from '../hooks/useDraftForm';
 import type { PhotoEditor } from '../hooks/usePhotoEditor';
 import { MAX_PHOTO_COUNT } from '../postLimits';
 import { DraftPhotoImage } from './DraftPhotoImage';
-import { FieldError } from './FieldError';
 import { PhotoOptionsSheet } from './PhotoOptionsSheet';
 
 const MAX_TILE_SIZE = 80;

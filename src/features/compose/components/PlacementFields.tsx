@@ -7,14 +7,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { ListRow, Notice, RowGroup, SwitchRow } from '@/components/ui';
+import { FieldError, ListRow, Notice, RowGroup, SwitchRow } from '@/components/ui';
 import { CirclePickerSheet } from '@/features/circles';
 import { PointPickerModal } from '@/features/location';
 import { circlesQuery } from '@/services/circles';
 
 import type { Composer } from '../hooks/useComposer';
 import { APPROXIMATE_RADIUS_METERS } from '../postLimits';
-import { FieldError } from './FieldError';
 import { LocationModeCards } from './LocationModeCards';
 import { LocationSection } from './LocationSection';
 import { PublicationPreview } from './PublicationPreview';

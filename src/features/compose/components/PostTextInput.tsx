@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { AppText } from '@/components/ui';
+import { AppText, FieldError } from '@/components/ui';
 import { countCodePoints } from '@/core/text';
 import { createThemedStyles, spacing, typography, useAppTheme } from '@/core/theme';
 
 import type { DraftForm } from '../hooks/useDraftForm';
 import { MAX_TEXT_CODE_POINTS } from '../postLimits';
-import { FieldError } from './FieldError';
 
 /** The text of a balloon or an alert. It has no maxLength, which would cut pasted text short. */
 export function PostTextInput({ form: { values, update, getError } }: { form: DraftForm }) {

@@ -3,7 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Button, Chip, ChipRow, SegmentedControl, Sheet } from '@/components/ui';
+import {
+  AppText,
+  Button,
+  Chip,
+  ChipRow,
+  FieldError,
+  SegmentedControl,
+  Sheet,
+} from '@/components/ui';
 
 import {
   ALL_DAY_INTERVAL,
@@ -16,7 +24,6 @@ import {
   type OpeningInterval,
   type Weekday,
 } from '../../openingHours';
-import { FieldError } from './FieldError';
 import { IntervalRow } from './IntervalRow';
 
 const DAY_MODES = ['closed', 'open', 'allDay'] as const;

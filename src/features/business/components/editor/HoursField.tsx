@@ -4,14 +4,13 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Icon, ListRow, RowGroup } from '@/components/ui';
+import { FieldError, Icon, ListRow, RowGroup } from '@/components/ui';
 import { iconSizes, spacing } from '@/core/theme';
 
 import type { BusinessFormValues } from '../../businessForm';
 import { hasOverlap, WEEKDAYS, type Weekday } from '../../openingHours';
 import { DayHoursText } from '../DayHoursText';
 import { DayHoursSheet } from './DayHoursSheet';
-import { FieldError } from './FieldError';
 
 export function HoursField({ control }: { control: Control<BusinessFormValues> }) {
   const { t } = useTranslation('business');

@@ -4,13 +4,12 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow, RowGroup } from '@/components/ui';
+import { FieldError, ListRow, RowGroup } from '@/components/ui';
 import { spacing, useAppTheme } from '@/core/theme';
 import { PointPickerModal } from '@/features/location';
 import { MapPreview } from '@/platform';
 
 import type { BusinessFormValues } from '../../businessForm';
-import { FieldError } from './FieldError';
 
 interface PointFieldProps {
   control: Control<BusinessFormValues>;

@@ -5,13 +5,12 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow, Overlay, RowGroup } from '@/components/ui';
+import { FieldError, ListRow, Overlay, RowGroup } from '@/components/ui';
 import { spacing } from '@/core/theme';
 import { regionsQuery } from '@/services/businesses';
 
 import type { BusinessFormValues } from '../../businessForm';
 import { describeRegion, type RegionChoice } from '../../regions';
-import { FieldError } from './FieldError';
 import { RegionPicker } from './RegionPicker';
 
 interface RegionFieldProps {

@@ -1,4 +1,4 @@
-import { AppText } from '@/components/ui';
+import { AppText } from './AppText';
 
 export function FieldError({ message }: { message: string | undefined }) {
   if (!message) return null;
