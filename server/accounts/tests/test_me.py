@@ -55,3 +55,17 @@ def test_update_me_rejects_suspended_user():
     response = client.patch("/api/v1/me", {"displayName": "Ana"})
 
     assert (response.status_code, response.json()["code"]) == (403, "account_suspended")
+
+
+def test_suspended_user_changes_radius():
+    client = create_client(UserFactory(suspended=True))
+
+    assert client.patch("/api/v1/me", {"radiusKm": 5}).json()["radiusKm"] == 5
+
+
+def test_suspended_user_cannot_change_name_along_with_radius():
+    client = create_client(UserFactory(suspended=True))
+
+    response = client.patch("/api/v1/me", {"radiusKm": 5, "displayName": "Ana"})
+
+    assert (response.status_code, response.json()["code"]) == (403, "account_suspended")

@@ -7,6 +7,8 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from accounts.tests.clients import create_client
+from businesses.services.moderation import hide_business, restore_business
+from businesses.tests.factories import BusinessFactory
 from chat.area_cells import get_area_groups
 from chat.tests.sockets import run_sync
 from circles.tests.factories import CircleFactory
@@ -57,6 +59,26 @@ async def test_editing_scheduled_post_sends_no_frame(guest_socket):
     )
 
     assert (response.status_code, await guest_socket.drain()) == (200, [])
+
+
+@pytest.mark.parametrize("moderate_business", [hide_business, restore_business])
+async def test_moderating_business_sends_one_frame_for_each_point(guest_socket, moderate_business):
+    business = await run_sync(BusinessFactory, hidden=moderate_business is restore_business)
+    await run_sync(PostFactory.create_batch, 3, business=business)
+    await run_sync(PostFactory, business=business, lat=get_latitude_north_by(100))
+
+    await run_sync(moderate_business, business_id=business.id)
+
+    assert await guest_socket.drain() == [AREA_CHANGED, AREA_CHANGED]
+
+
+async def test_hiding_business_sends_no_frame_for_scheduled_post(guest_socket):
+    business = await run_sync(BusinessFactory)
+    await run_sync(PostFactory, business=business, scheduled=True)
+
+    await run_sync(hide_business, business_id=business.id)
+
+    assert await guest_socket.drain() == []
 
 
 async def test_post_outside_radius_sends_no_frame(guest_socket):

@@ -1,5 +1,8 @@
+from uuid import UUID
+
 from django.utils import timezone
 
+from posts.choices import LIVE_STATUSES
 from posts.models import Post
 from posts.signals import post_changed, post_published
 
@@ -13,3 +16,13 @@ def announce_change(post: Post) -> None:
 def announce_publication(post: Post) -> None:
     post_published.send(Post, post=post)
     post_changed.send(Post, post=post)
+
+
+def announce_business_posts(business_id: UUID) -> None:
+    """Send `post_changed` once for each point and audience, which most of the posts share."""
+    now = timezone.now()
+    live_posts = Post.objects.filter(
+        business_id=business_id, status__in=LIVE_STATUSES, publish_at__lte=now, expires_at__gt=now
+    )
+    for post in live_posts.distinct("display_point", "circle_id"):
+        post_changed.send(Post, post=post)
