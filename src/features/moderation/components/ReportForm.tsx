@@ -5,19 +5,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, FormTextField, ListRow, Notice, RowGroup } from '@/components/ui';
 import { describeError } from '@/i18n';
-import type { ReportTarget } from '@/services/moderation';
 
-import { MAX_DETAILS_CODE_POINTS, REPORT_CATEGORIES, useReportForm } from '../hooks/useReportForm';
-
-interface ReportFormProps {
-  target: ReportTarget;
-  onSent: () => void;
-}
+import {
+  MAX_DETAILS_CODE_POINTS,
+  REPORT_CATEGORIES,
+  type useReportForm,
+} from '../hooks/useReportForm';
 
 /** Two steps, so that the details and Send fit above the keyboard on a small phone. */
-export function ReportForm({ target, onSent }: ReportFormProps) {
+export function ReportForm({ form }: { form: ReturnType<typeof useReportForm> }) {
   const { t } = useTranslation('moderation');
-  const { control, submit, isSending, error } = useReportForm(target, onSent);
+  const { control, submit, isSending, error } = form;
   const { value: category, onChange: setCategory } = useController({
     control,
     name: 'category',

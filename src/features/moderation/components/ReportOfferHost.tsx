@@ -1,11 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Sheet } from '@/components/ui';
-
 import { useReportOffer } from '../stores/reportOffer';
-import { ReportForm } from './ReportForm';
-
-const closeOffer = () => useReportOffer.setState({ target: null });
+import { ReportDialog } from './ReportDialog';
 
 /** Offers a report after a block through an anonymous post. Mounted once, at the app's root. */
 export function ReportOfferHost() {
@@ -13,9 +9,11 @@ export function ReportOfferHost() {
   const { target } = useReportOffer();
   if (!target) return null;
   return (
-    <Sheet visible title={t('offer.title')} onClose={closeOffer}>
-      <AppText color="textMuted">{t('offer.message')}</AppText>
-      <ReportForm target={target} onSent={closeOffer} />
-    </Sheet>
+    <ReportDialog
+      target={target}
+      title={t('offer.title')}
+      message={t('offer.message')}
+      onClose={() => useReportOffer.setState({ target: null })}
+    />
   );
 }

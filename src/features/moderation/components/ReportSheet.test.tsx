@@ -68,6 +68,16 @@ it('keeps the details when sending fails', async () => {
   expect(screen.getByLabelText(/^Details/)).toHaveDisplayValue('Asks for money');
 });
 
+it('keeps typed details when the user declines to discard them', async () => {
+  await chooseCategory('Spam or a scam');
+  fireEvent.changeText(await screen.findByLabelText(/^Details/), 'Asks for money');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Keep editing' }));
+
+  expect(await screen.findByLabelText(/^Details/)).toHaveDisplayValue('Asks for money');
+});
+
 it('returns to the categories on Change', async () => {
   await chooseCategory('Spam or a scam');
 

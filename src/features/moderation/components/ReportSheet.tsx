@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Sheet } from '@/components/ui';
 import type { ReportTarget } from '@/services/moderation';
 
-import { ReportForm } from './ReportForm';
+import { ReportDialog } from './ReportDialog';
 
 interface ReportSheetProps {
   target: ReportTarget;
@@ -14,10 +13,14 @@ interface ReportSheetProps {
 /** Needs an account: open it through `useMemberAction`. */
 export function ReportSheet({ target, visible, onClose }: ReportSheetProps) {
   const { t } = useTranslation('moderation');
+  if (!visible) return null;
   return (
-    <Sheet visible={visible} title={t(`report.titles.${target.type}`)} onClose={onClose}>
-      <AppText color="textMuted">{t('report.message')}</AppText>
-      <ReportForm key={target.id} target={target} onSent={onClose} />
-    </Sheet>
+    <ReportDialog
+      key={target.id}
+      target={target}
+      title={t(`report.titles.${target.type}`)}
+      message={t('report.message')}
+      onClose={onClose}
+    />
   );
 }

@@ -44,7 +44,7 @@ type ReportValues = z.infer<typeof reportSchema>;
 export function useReportForm(target: ReportTarget, onSent: () => void) {
   const { t } = useTranslation('moderation');
   const { toast } = useAdapters();
-  const { control, handleSubmit } = useForm<ReportValues>({
+  const { control, getValues, handleSubmit } = useForm<ReportValues>({
     resolver: zodResolver(reportSchema),
     defaultValues: { details: '' },
   });
@@ -59,6 +59,7 @@ export function useReportForm(target: ReportTarget, onSent: () => void) {
   return {
     control,
     submit: handleSubmit((values) => mutation.mutate(values)),
+    hasDetails: () => getValues('details').trim() !== '',
     isSending: mutation.isPending,
     error: mutation.error,
   };
