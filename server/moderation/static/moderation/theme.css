@@ -18,3 +18,8 @@ div.breadcrumbs a,
 .decision-page p a {
   text-decoration: underline;
 }
+
+#nav-sidebar .current-model a {
+  color: var(--body-fg);
+  font-weight: 600;
+}
