@@ -1,5 +1,5 @@
 from datetime import timedelta
-from typing import IO
+from typing import IO, NamedTuple
 from uuid import UUID
 
 from django.core.files.storage import default_storage
@@ -28,6 +28,19 @@ PHOTO_DIRECTORY = "photos"
 THUMBNAIL_DIRECTORY = "thumbnails"
 
 
+class EncodedPhoto(NamedTuple):
+    content: bytes
+    thumbnail_content: bytes
+    width: int
+    height: int
+
+
+def encode_photo(file: IO[bytes]) -> EncodedPhoto:
+    image = decode_image(file, max_edge_px=PHOTO_LONG_EDGE_PIXELS)
+    thumbnail = resize_image(image, max_edge_px=THUMBNAIL_LONG_EDGE_PIXELS)
+    return EncodedPhoto(encode_jpeg(image), encode_jpeg(thumbnail), image.width, image.height)
+
+
 def add_photo(
     *,
     author: User,
@@ -40,9 +53,7 @@ def add_photo(
     """Store a resized copy of `file` without its metadata. The original is not kept."""
     # Decoding is slow, so it comes after a first access check but before the row lock.
     require_owner(author, get_visible_post(author, post_id))
-    image = decode_image(file, max_edge_px=PHOTO_LONG_EDGE_PIXELS)
-    content = encode_jpeg(image)
-    thumbnail_content = encode_jpeg(resize_image(image, max_edge_px=THUMBNAIL_LONG_EDGE_PIXELS))
+    encoded = encode_photo(file)
 
     with transaction.atomic():
         post = lock_editable_post(author, post_id)
@@ -53,10 +64,10 @@ def add_photo(
         if len(photos) >= MAX_PHOTOS_PER_POST:
             raise PhotoLimitError
         photo = post.photos.create(
-            file=save_jpeg(directory=PHOTO_DIRECTORY, content=content),
-            thumbnail=save_jpeg(directory=THUMBNAIL_DIRECTORY, content=thumbnail_content),
-            width=image.width,
-            height=image.height,
+            file=save_jpeg(directory=PHOTO_DIRECTORY, content=encoded.content),
+            thumbnail=save_jpeg(directory=THUMBNAIL_DIRECTORY, content=encoded.thumbnail_content),
+            width=encoded.width,
+            height=encoded.height,
             alt_text=alt_text,
             order=len(photos),
             idempotency_key=idempotency_key,
