@@ -63,27 +63,29 @@ export const PostCard = memo(function PostCard({ post, onOpen }: PostCardProps) 
               </AppText>
             )}
           </View>
-          <AppText variant="bodyMedium" numberOfLines={3} style={hasPhotos && styles.besidePhoto}>
+          <AppText variant="bodyMedium" numberOfLines={2} style={hasPhotos && styles.besidePhoto}>
             {post.event?.title ?? post.text}
           </AppText>
           <View style={[styles.metaRow, hasPhotos && styles.besidePhoto]}>
             <AppText variant="meta" color="textMuted" style={styles.summary}>
               {summarizePost(post, now)}
             </AppText>
-            {post.heartsCount > 0 && (
-              <MetaItem
-                icon={Heart}
-                text={formatNumber(post.heartsCount)}
-                accessibilityLabel={t('heart.count', { count: post.heartsCount })}
-              />
-            )}
-            {post.replyCount > 0 && (
-              <MetaItem
-                icon={MessageCircle}
-                text={formatNumber(post.replyCount)}
-                accessibilityLabel={t('replyCount', { count: post.replyCount })}
-              />
-            )}
+            <View style={styles.counts}>
+              {post.heartsCount > 0 && (
+                <MetaItem
+                  icon={Heart}
+                  text={formatNumber(post.heartsCount)}
+                  accessibilityLabel={t('heart.count', { count: post.heartsCount })}
+                />
+              )}
+              {post.replyCount > 0 && (
+                <MetaItem
+                  icon={MessageCircle}
+                  text={formatNumber(post.replyCount)}
+                  accessibilityLabel={t('replyCount', { count: post.replyCount })}
+                />
+              )}
+            </View>
             {post.circle && <MetaItem icon={Lock} text={post.circle.name} />}
           </View>
         </View>
@@ -104,6 +106,7 @@ const styles = StyleSheet.create({
   heading: { flex: 1 },
   besidePhoto: { marginRight: MIN_TARGET_SIZE + spacing.sm },
   metaRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  counts: { flexDirection: 'row', gap: spacing.md },
   summary: { flexShrink: 1 },
   photo: { position: 'absolute', right: spacing.md, bottom: spacing.md },
 });
