@@ -9,5 +9,8 @@ message_stored = Signal()
 # `error` frame.
 message_reported = Signal()
 
+# Argument: messages, a queryset. They are being hidden or deleted, and their rows still exist.
+messages_removing = Signal()
+
 # Arguments: thread_id, user.
 thread_read = Signal()

@@ -47,6 +47,8 @@ class Notification(models.Model):
     # A thread has one entry for each recipient, which points to its newest message.
     thread = models.ForeignKey(Thread, models.CASCADE, null=True, related_name="+", db_index=False)
     message = models.ForeignKey(Message, models.CASCADE, null=True, related_name="+")
+    # The sequence number of the oldest message that an unread thread entry stands for.
+    first_unread_sequence = models.PositiveIntegerField(null=True)
     # The moderator's explanation.
     reason = models.TextField(blank=True)
     # Identifies a cancelled event, whose post is erased.

@@ -1,16 +1,18 @@
 from typing import Any
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.dispatch import receiver
 
 from accounts.models import User
 from accounts.signals import account_deleting
 from chat.models import Message
 from chat.selectors.audience import Audience, get_circle_member_ids
-from chat.signals import message_stored, thread_read
+from chat.signals import message_stored, messages_removing, thread_read
 from notifications.models import Notification, NotificationAction, NotificationType
 from notifications.services import (
     create_notifications,
+    detach_unread_entries,
     filter_post_viewers,
     notify_thread_members,
 )
@@ -22,6 +24,11 @@ from posts.models import AlertVote, Post, Rsvp, Sighting
 @receiver(message_stored)
 def handle_message_stored(message: Message, audience: Audience, **kwargs: Any) -> None:
     notify_thread_members(message=message, audience=audience)
+
+
+@receiver(messages_removing)
+def handle_messages_removing(messages: QuerySet[Message], **kwargs: Any) -> None:
+    detach_unread_entries(messages=messages)
 
 
 @receiver(thread_read)

@@ -3,8 +3,19 @@ from datetime import datetime
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import (
+    Case,
+    Exists,
+    F,
+    OuterRef,
+    PositiveIntegerField,
+    Q,
+    QuerySet,
+    Subquery,
+    When,
+)
 
-from accounts.models import User
+from accounts.models import User, UserBlock
 from chat.frames import NotificationNewFrame
 from chat.models import Message, ThreadMember
 from chat.selectors.audience import Audience, get_post_audience
@@ -61,15 +72,51 @@ def notify_thread_members(*, message: Message, audience: Audience) -> None:
     entries = Notification.objects.filter(thread=thread)
     read_flags = dict(entries.values_list("recipient_id", "is_read"))
     changes = {"message": message, "is_read": False, "created_at": message.created_at}
-    entries.filter(recipient_id__in=recipient_ids).update(**changes)
+    entries.filter(recipient_id__in=recipient_ids).update(
+        first_unread_sequence=Case(
+            When(is_read=False, then=F("first_unread_sequence")),
+            default=message.sequence,
+            output_field=PositiveIntegerField(),
+        ),
+        **changes,
+    )
     Notification.objects.bulk_create(
         Notification(
-            recipient_id=user_id, type=notification_type, post=thread.post, thread=thread, **changes
+            recipient_id=user_id,
+            type=notification_type,
+            post=thread.post,
+            thread=thread,
+            first_unread_sequence=message.sequence,
+            **changes,
         )
         for user_id in recipient_ids - read_flags.keys()
     )
     # An entry that was already unread leaves the badge as it is.
     announce_notifications(user_id for user_id in recipient_ids if read_flags.get(user_id, True))
+
+
+def detach_unread_entries(*, messages: QuerySet[Message], recipient: User | None = None) -> None:
+    """Points each unread entry for one of `messages` to the newest other message that is unread.
+
+    Hiding a thread's newest message would otherwise hide the unread ones before it too.
+    """
+    blocks = UserBlock.objects.filter(blocker_id=OuterRef(OuterRef("recipient_id")))
+    replacements = (
+        Message.objects.filter(
+            Q(anonymous=True) | ~Q(sender_id__in=blocks.values("blocked_id")),
+            ~Q(sender_id=OuterRef("recipient_id")),
+            ~Q(id__in=messages.values("id")),
+            thread_id=OuterRef("thread_id"),
+            sequence__gte=OuterRef("first_unread_sequence"),
+            hidden=False,
+        )
+        .order_by("-sequence")
+        .values("id")
+    )
+    entries = Notification.objects.filter(Exists(replacements), message__in=messages, is_read=False)
+    if recipient:
+        entries = entries.filter(recipient=recipient)
+    entries.update(message_id=Subquery(replacements[:1]))
 
 
 def send_moderation_notice(

@@ -11,6 +11,9 @@ post_published = Signal()
 # The post's content is about to be erased. Its row stays, so foreign keys do not cascade.
 post_deleted = Signal()
 
+# A moderator hid the post.
+post_hidden = Signal()
+
 # Has the additional argument `by_author`, which is false when votes resolved the alert.
 alert_resolved = Signal()
 

@@ -8,9 +8,11 @@ from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from accounts.models import User, UserBlock
+from businesses.models import Business
 from chat.models import Message, RequestAnswer, Thread, ThreadKind
 from chat.selectors.thread_post import find_thread_post
 from common.errors import NotFoundError
+from posts.models import Post
 from posts.selectors.access import get_viewer_id
 
 
@@ -79,9 +81,19 @@ def has_block_between(user_ids: list[UUID]) -> bool:
     return UserBlock.objects.filter(blocker_id__in=user_ids, blocked_id__in=user_ids).exists()
 
 
+def accepts_replies(post: Post) -> bool:
+    if not post.is_live(timezone.now()):
+        return False
+    # The owner of a hidden business still sees its posts, and other users may still be joined.
+    return (
+        post.business_id is None
+        or Business.objects.filter(id=post.business_id, hidden_at=None).exists()
+    )
+
+
 def get_thread_state(thread: Thread, viewer: User | None) -> ThreadState:
     if thread.post:
-        return ThreadState.OPEN if thread.post.is_live(timezone.now()) else ThreadState.CLOSED
+        return ThreadState.OPEN if accepts_replies(thread.post) else ThreadState.CLOSED
     if has_block_between(thread.get_direct_user_ids()):
         return ThreadState.CLOSED
     return get_request_state(thread, viewer)

@@ -1,18 +1,13 @@
 from django.db.models import Count, F, OuterRef, Q, Subquery
 
 from accounts.models import User
-from chat.events import publish_thread_frame
-from chat.frames import ThreadChangedFrame
 from chat.models import Message, Thread
-from chat.selectors.audience import get_post_audience
+from chat.signals import messages_removing
 from posts.models import Post
 
 
 def erase_post_thread(post: Post) -> None:
-    if thread := Thread.objects.filter(post=post).first():
-        frame = ThreadChangedFrame(thread_id=thread.id)
-        publish_thread_frame(thread, frame, get_post_audience(post))
-        thread.delete()
+    Thread.objects.filter(post=post).delete()
 
 
 def erase_user_messages(user: User) -> None:
@@ -27,4 +22,6 @@ def erase_user_messages(user: User) -> None:
     )
     posts = Post.objects.filter(id__in=counted_replies.values("thread_id"))
     posts.update(reply_count=F("reply_count") - Subquery(reply_count))
-    Message.objects.filter(sender=user).delete()
+    messages = Message.objects.filter(sender=user)
+    messages_removing.send(Message, messages=messages)
+    messages.delete()

@@ -9,11 +9,13 @@ from chat.frames import MessageHiddenFrame, ThreadChangedFrame
 from chat.models import Message
 from chat.selectors.audience import get_message_audience
 from chat.services.messages import adjust_reply_count
+from chat.signals import messages_removing
 
 
 @transaction.atomic
 def hide_message(*, message_id: UUID) -> None:
     if message := update_hidden_flag(message_id, hidden=True):
+        messages_removing.send(Message, messages=Message.objects.filter(id=message_id))
         frame = MessageHiddenFrame(message_id=message.id, thread_id=message.thread_id)
         publish_thread_frame(message.thread, frame, get_message_audience(message))
 

@@ -3,10 +3,13 @@
 import pytest
 
 from accounts.tests.factories import UserBlockFactory, UserFactory
+from businesses.services.moderation import hide_business
+from businesses.tests.factories import BusinessFactory
 from chat.tests.factories import create_message
 from chat.tests.sockets import run_sync
 from circles.models import CircleMember
 from circles.tests.factories import CircleFactory
+from posts.services.moderation import hide_post
 from posts.tests.factories import PostBlockFactory, PostFactory
 
 
@@ -91,3 +94,24 @@ async def test_blocker_of_anonymous_post_gets_no_frame(join_thread, member, anon
     await run_sync(create_message, sender=anonymous_post.author, thread_id=anonymous_post.id)
 
     assert await socket.drain() == []
+
+
+async def test_hiding_post_tells_readers_of_its_thread(join_thread, post):
+    await run_sync(create_message, sender=post.author, thread_id=post.id)
+    socket = await join_thread(post)
+
+    await run_sync(hide_post, post_id=post.id)
+
+    assert await socket.drain() == [{"type": "thread:changed", "threadId": str(post.id)}]
+
+
+async def test_owner_of_hidden_business_cannot_reach_joined_reader(join_thread, connect_socket):
+    business = await run_sync(BusinessFactory)
+    post = await run_sync(PostFactory, business=business)
+    reader_socket = await join_thread(post)
+    owner_socket = await connect_socket(business.owner)
+    await run_sync(hide_business, business_id=business.id)
+
+    answer = await owner_socket.send_message(post.id)
+
+    assert (answer["code"], await reader_socket.drain()) == ("thread_closed", [])

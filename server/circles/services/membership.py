@@ -11,7 +11,6 @@ from circles.services.locking import (
     lock_administered_circle,
     lock_joined_circle,
 )
-from circles.signals import member_joined, member_removed
 from common.errors import ConflictError, NotFoundError, PermissionDeniedError
 
 
@@ -34,7 +33,6 @@ def join_circle(*, user: User, invite_code: str) -> Circle:
             code="circle_full",
         )
     CircleMember.objects.create(circle=circle, user=user)
-    member_joined.send(Circle, circle_id=circle.id, user_id=user.id)
     return circle
 
 
@@ -60,4 +58,3 @@ def _delete_membership(circle: Circle, user_id: UUID) -> None:
     deleted_count, _ = circle.members.filter(user_id=user_id).delete()
     if not deleted_count:
         raise NotFoundError
-    member_removed.send(Circle, circle_id=circle.id, user_id=user_id)

@@ -5,8 +5,10 @@ from uuid import UUID
 from django.shortcuts import get_object_or_404
 
 from accounts.models import User, UserBlock
+from chat.models import Message
 from chat.selectors.access import get_visible_message
 from common.errors import ApiError, NotFoundError
+from notifications.services import detach_unread_entries
 from posts.models import PostBlock
 from posts.selectors.access import get_visible_post
 
@@ -41,4 +43,7 @@ def _create_block(
         raise ApiError("The caller is the author of the target.", code="cannot_block_self")
     if anonymous_post_id:
         return PostBlock.objects.get_or_create(blocker=blocker, post_id=anonymous_post_id)[0]
-    return UserBlock.objects.get_or_create(blocker=blocker, blocked_id=author_id)[0]
+    block, _ = UserBlock.objects.get_or_create(blocker=blocker, blocked_id=author_id)
+    named_messages = Message.objects.filter(sender_id=author_id, anonymous=False)
+    detach_unread_entries(messages=named_messages, recipient=blocker)
+    return block

@@ -78,6 +78,15 @@ def remove_sighting(*, author: User, post_id: UUID, sighting_id: UUID) -> None:
         raise NotFoundError(f"Post {post_id} has no sighting {sighting_id}.")
 
 
+def remove_user_votes(*, user: User) -> None:
+    """The caller holds the alerts' locks. Losing a "seen" vote can resolve an alert."""
+    alerts = list(Post.objects.filter(votes__user=user))
+    user.alert_votes.all().delete()
+    now = timezone.now()
+    for alert in alerts:
+        _apply_votes(alert, now)
+
+
 def _require_open_alert(post: Post, now: datetime) -> None:
     require_kind(post, PostKind.ALERT)
     if post.resolved_at is not None:
@@ -106,7 +115,8 @@ def _apply_votes(post: Post, now: datetime) -> None:
     )
     Post.objects.filter(id=post.id).update(**totals)
     gone_count = totals["gone_count"]
-    if gone_count >= MIN_GONE_VOTES_TO_RESOLVE and gone_count > totals["seen_count"]:
+    is_gone = gone_count >= MIN_GONE_VOTES_TO_RESOLVE and gone_count > totals["seen_count"]
+    if is_gone and post.get_status(now) == PostStatus.ACTIVE:
         _mark_resolved(post, now, by_author=False)
 
 

@@ -9,6 +9,7 @@ from posts.choices import PostStatus
 from posts.models import Post
 from posts.services.announcements import announce_change
 from posts.services.locking import lock_posts
+from posts.signals import post_hidden
 
 
 @transaction.atomic
@@ -19,6 +20,7 @@ def hide_post(*, post_id: UUID) -> None:
     announce_change(post)
     post.status = PostStatus.HIDDEN
     post.save(update_fields=["status"])
+    post_hidden.send(Post, post=post)
 
 
 @transaction.atomic

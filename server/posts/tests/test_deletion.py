@@ -3,6 +3,8 @@ from datetime import timedelta
 import pytest
 
 from accounts.services.deletion import delete_account
+from accounts.tests.clients import create_client
+from accounts.tests.factories import UserFactory
 from businesses.tests.factories import BusinessFactory
 from circles.tests.factories import CircleFactory
 from posts.models import EventInfo, Photo, Post
@@ -127,3 +129,18 @@ def test_account_deletion_corrects_rsvp_counts(member, member_client, other_clie
     delete_account(user=member)
 
     assert fetch_post(other_client, post.id)["event"] == expected_event
+
+
+@pytest.mark.parametrize(("elapsed_hours", "expected_status"), [(1, "resolved"), (13, "expired")])
+def test_deleting_voter_who_held_tie_resolves_alert_only_while_active(
+    member, member_client, clock, elapsed_hours, expected_status
+):
+    alert = AlertFactory()
+    cast_vote(member_client, alert.id, "seen")
+    for vote in ("seen", "seen", "gone", "gone", "gone"):
+        cast_vote(create_client(UserFactory()), alert.id, vote)
+    clock.shift(timedelta(hours=elapsed_hours))
+
+    delete_account(user=member)
+
+    assert fetch_post(create_client(alert.author), alert.id)["status"] == expected_status
