@@ -32,11 +32,11 @@ module.exports = function createAppConfig({ projectRoot }) {
         monochromeImage: getAssetPath('adaptive-icon.png'),
         backgroundImage: getAssetPath('adaptive-icon-background.png'),
       },
+      // WRITE_EXTERNAL_STORAGE stays: expo-image-picker's camera requires it on Android 7 to 9.
       blockedPermissions: [
         'android.permission.ACCESS_BACKGROUND_LOCATION',
         'android.permission.ACTIVITY_RECOGNITION',
         'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
       ],
     },
