@@ -27,8 +27,14 @@ export interface DevicePosition extends GeoPoint {
 export interface LocationAdapter {
   getPermissionStatus(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
-  /** Reads the position once. Resolves with null if none is available within the timeout. */
-  readPosition(options?: { timeoutMs?: number }): Promise<DevicePosition | null>;
+  /**
+   * Reads the position once. Resolves with null if none is available within the timeout. With
+   * `mayPrompt`, Android offers to switch location services on.
+   */
+  readPosition(options?: {
+    timeoutMs?: number;
+    mayPrompt?: boolean;
+  }): Promise<DevicePosition | null>;
 }
 
 export type PhotoSource = 'camera' | 'library';
@@ -51,6 +57,8 @@ export interface PhotoPicker {
     photo: { url: string; width: number; height: number },
     headers: Record<string, string>,
   ): Promise<LocalPhoto>;
+  /** Returns the URI to display. The stored `uri` can be stale after an app update. */
+  getPhotoUri(photo: LocalPhoto): string;
   removePhoto(photo: LocalPhoto): Promise<void>;
   /** Appends `photo` to `form` as the multipart file `fieldName`. */
   appendPhoto(form: FormData, fieldName: string, photo: LocalPhoto): Promise<void>;

@@ -48,6 +48,7 @@ export function createFakeAdapters() {
     photoPicker: {
       pickPhotos: jest.fn(async () => ({ status: 'picked' as const, photos: [createPhoto()] })),
       downloadPhoto: jest.fn(async () => createPhoto()),
+      getPhotoUri: jest.fn((photo) => photo.uri),
       removePhoto: jest.fn(async () => {}),
       appendPhoto: jest.fn(async (form, fieldName, photo) => form.append(fieldName, photo.uri)),
     },

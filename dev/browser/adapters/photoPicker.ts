@@ -44,6 +44,8 @@ export const browserPhotoPicker: PhotoPicker = {
     return compressToDataUri(await (await fetch(url, { headers })).blob());
   },
 
+  getPhotoUri: (photo) => photo.uri,
+
   // A data URI has no file to delete.
   async removePhoto() {},
 

@@ -61,3 +61,11 @@ it('resolves with null when location services are off', async () => {
 
   expect(await nativeLocation.readPosition()).toBeNull();
 });
+
+it.each([true, false])("passes mayPrompt=%s to Android's settings dialog", async (mayPrompt) => {
+  await nativeLocation.readPosition({ mayPrompt });
+
+  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: mayPrompt }),
+  );
+});

@@ -6,11 +6,18 @@ const DEFAULT_TIMEOUT_MS = 8_000;
 const LAST_KNOWN_MAX_AGE_MS = 5 * 60_000;
 
 /** expo-location has no timeout option, and a fix can take minutes indoors. */
-async function readCurrentFix(timeoutMs: number): Promise<Location.LocationObject | null> {
+async function readCurrentFix(
+  timeoutMs: number,
+  mayPrompt: boolean,
+): Promise<Location.LocationObject | null> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
     return await Promise.race([
-      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+      Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+        // Closing the dialog is a return to the foreground, whose own read must not reopen it.
+        mayShowUserSettingsDialog: mayPrompt,
+      }),
       new Promise<null>((resolve) => {
         timer = setTimeout(() => resolve(null), timeoutMs);
       }),
@@ -28,12 +35,12 @@ export const nativeLocation: LocationAdapter = {
 
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
 
-  async readPosition({ timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
+  async readPosition({ timeoutMs = DEFAULT_TIMEOUT_MS, mayPrompt = false } = {}) {
     const permission = await Location.getForegroundPermissionsAsync();
     if (!permission.granted) return null;
 
     const fix =
-      (await readCurrentFix(timeoutMs)) ??
+      (await readCurrentFix(timeoutMs, mayPrompt)) ??
       (await Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS }));
     if (!fix) return null;
 

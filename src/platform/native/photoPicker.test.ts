@@ -150,3 +150,9 @@ it('appends a file descriptor that points into the current app container', async
     type: 'image/jpeg',
   });
 });
+
+it("displays a photo from the app's current container", () => {
+  const photo = { uri: 'file:///old-container/draft-photos/a.jpg', width: 800, height: 600 };
+
+  expect(nativePhotoPicker.getPhotoUri(photo)).toBe('file:///documents/draft-photos/a.jpg');
+});

@@ -73,6 +73,8 @@ export const nativePhotoPicker: PhotoPicker = {
     return { uri: destination.uri, width, height };
   },
 
+  getPhotoUri: (photo) => getStoredFile(photo).uri,
+
   async removePhoto(photo) {
     const file = getStoredFile(photo);
     if (file.exists) file.delete();

@@ -25,7 +25,7 @@ async function updatePosition(
   }
 
   if (!useAreaStore.getState().position) useAreaStore.setState({ status: 'locating' });
-  const position = await location.readPosition();
+  const position = await location.readPosition({ mayPrompt });
   if (!position) {
     recordPositionTimeout();
     return null;
