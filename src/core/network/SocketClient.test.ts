@@ -117,3 +117,12 @@ it.each([
 
   expect(FakeWebSocket.instances).toHaveLength(2);
 });
+
+it('closes a discarded connection whose handshake completes afterwards', () => {
+  const discardedSocket = getSocket();
+  focusManager.setFocused(false);
+
+  discardedSocket.open();
+
+  expect(discardedSocket.readyState).toBe(FakeWebSocket.CLOSED);
+});

@@ -109,9 +109,12 @@ export class SocketClient<OutgoingFrame extends Frame, IncomingFrame extends Fra
   private disconnect(): void {
     clearTimeout(this.reconnectTimer);
     this.clearLivenessTimers();
-    if (this.socket) {
-      this.socket.onopen = this.socket.onmessage = this.socket.onclose = null;
-      this.socket.close();
+    const { socket } = this;
+    if (socket) {
+      socket.onmessage = socket.onclose = null;
+      // Android ignores close() during the handshake, and opens the connection regardless.
+      socket.onopen = () => socket.close();
+      socket.close();
       this.socket = null;
     }
     useSocketState.setState({ connectionId: null });
