@@ -1,7 +1,7 @@
 import { RequestError } from '@/core/network';
 
 import { describeError } from './describeError';
-import { formatDuration, formatMeters } from './format';
+import { formatClockTime, formatDuration, formatMeters } from './format';
 
 it.each([
   [3, '10 m'],
@@ -31,4 +31,10 @@ it('never shows the technical message of an unknown error code', () => {
   const error = new RequestError({ code: 'future_code', message: 'Constraint failed.' });
 
   expect(describeError(error)).toBe('Something went wrong. Please try again.');
+});
+
+it("formats in the device's time zone if the system does not list the given one", () => {
+  const date = '2027-07-10T18:00:00Z';
+
+  expect(formatClockTime(date, 'Europe/Unlisted')).toBe(formatClockTime(date));
 });

@@ -22,10 +22,27 @@ const CLOCK_OPTIONS: Intl.DateTimeFormatOptions = {
   ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? 'h23' : 'h12' }),
 };
 
-/** Formats in the device's locale. Formatters are cached because Hermes builds them slowly. */
-export function formatDate(date: DateInput, options: Intl.DateTimeFormatOptions): string {
-  const cacheKey = JSON.stringify(options);
-  const dateFormat = dateFormats.get(cacheKey) ?? new Intl.DateTimeFormat(deviceLocale, options);
+/** Hermes rejects a `timeZone` that the system does not list. The device's zone replaces it. */
+function createDateFormat(
+  locale: string,
+  options: Intl.DateTimeFormatOptions,
+): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat(locale, options);
+  } catch {
+    const { timeZone: _timeZone, ...otherOptions } = options;
+    return new Intl.DateTimeFormat(locale, otherOptions);
+  }
+}
+
+/** Formatters are cached because Hermes builds them slowly. */
+export function formatDate(
+  date: DateInput,
+  options: Intl.DateTimeFormatOptions,
+  locale = deviceLocale,
+): string {
+  const cacheKey = JSON.stringify([locale, options]);
+  const dateFormat = dateFormats.get(cacheKey) ?? createDateFormat(locale, options);
   dateFormats.set(cacheKey, dateFormat);
   return dateFormat.format(new Date(date));
 }

@@ -1,4 +1,4 @@
-import { formatClockTime, i18n } from '@/i18n';
+import { formatClockTime, formatDate, i18n } from '@/i18n';
 import type { Business } from '@/services/businesses';
 import type { ApiSchemas } from '@/services/types';
 
@@ -81,8 +81,7 @@ export function describeDayHours(intervals: OpeningInterval[]): string[] {
 }
 
 export function getWeekday(epochMs: number, timeZone: string): Weekday {
-  const format = new Intl.DateTimeFormat('en-US', { weekday: 'long', timeZone });
-  return format.format(epochMs).toLowerCase() as Weekday;
+  return formatDate(epochMs, { weekday: 'long', timeZone }, 'en-US').toLowerCase() as Weekday;
 }
 
 /** Returns null for a business with no hours, and for a cached status that is out of date. */

@@ -3,14 +3,15 @@ import { getCalendars } from 'expo-localization';
 import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { MIN_TARGET_SIZE, radii, spacing, typography, useAppTheme } from '@/core/theme';
+import { formatClockTime, formatDate } from '@/i18n';
 
 import type { DateTimeFieldProps } from '../adapters';
 
 type DialogMode = 'date' | 'time';
 
-const FORMATS: Record<DialogMode, Intl.DateTimeFormatOptions> = {
-  date: { day: 'numeric', month: 'short', year: 'numeric' },
-  time: { hour: 'numeric', minute: '2-digit' },
+const FORMATTERS: Record<DialogMode, (date: Date) => string> = {
+  date: (date) => formatDate(date, { day: 'numeric', month: 'short', year: 'numeric' }),
+  time: formatClockTime,
 };
 
 function DialogButton({
@@ -20,7 +21,7 @@ function DialogButton({
   ...pickerOptions
 }: DateTimeFieldProps & { mode: DialogMode }) {
   const { colors } = useAppTheme();
-  const text = new Intl.DateTimeFormat(undefined, FORMATS[mode]).format(pickerOptions.value);
+  const text = FORMATTERS[mode](pickerOptions.value);
   const openDialog = () =>
     DateTimePickerAndroid.open({
       ...pickerOptions,
