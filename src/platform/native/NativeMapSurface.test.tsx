@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Image, Platform, View } from 'react-native';
@@ -13,6 +14,8 @@ const mockMap = {
   pointForCoordinate: jest.fn(),
 };
 const mockMarker = { redraw: jest.fn() };
+
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 
 jest.mock('react-native-maps', () => {
   const { createElement, useImperativeHandle } = require('react');
@@ -54,7 +57,17 @@ function renderMarker(props = {}) {
   });
 }
 
-beforeEach(() => jest.useFakeTimers());
+function blurScreen() {
+  useIsFocused.mockReturnValue(false);
+  screen.rerender(
+    <NativeMapSurface initialCamera={{ center: POINT, zoom: 14 }} colorScheme="light" />,
+  );
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  useIsFocused.mockReturnValue(true);
+});
 
 it("shows Google's map in the style of the colour scheme", () => {
   const { map } = renderSurface({ colorScheme: 'dark' });
@@ -179,4 +192,26 @@ it('dashes a circle with a polyline, in pixels on Android and in metres on iOS',
 
   const [dashLength] = screen.getByTestId('polyline').props.lineDashPattern;
   expect(dashLength).toBeCloseTo(Platform.select({ android: 12, ios: 65 }), 0);
+});
+
+it('unmounts a map whose screen loses focus before it is ready', () => {
+  renderSurface();
+
+  blurScreen();
+
+  expect(screen.queryByTestId('map')).not.toBeOnTheScreen();
+});
+
+it('keeps a ready map when its screen loses focus', () => {
+  fireEvent(renderSurface().map, 'mapReady');
+
+  blurScreen();
+
+  expect(screen.getByTestId('map')).toBeOnTheScreen();
+});
+
+it("cancels iOS's camera move to a pressed marker", () => {
+  fireEvent(renderSurface().map, 'markerPress');
+
+  expect(mockMap.setCamera).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
 });

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, {
   PROVIDER_GOOGLE,
   type Details,
@@ -49,6 +50,10 @@ export function NativeMapSurface({
   const isReadyRef = useRef(false);
   const [nativeInitialCamera] = useState(() => convertToNativeCamera(initialCamera));
   const isMotionReduced = useReducedMotion();
+  // Android detaches an unfocused screen. A map that is detached before it is ready never adds its
+  // markers, so it is unmounted instead.
+  const [isReady, setIsReady] = useState(false);
+  const isMounted = useIsFocused() || isReady;
 
   useImperativeHandle(ref, () => ({
     moveCamera(change) {
@@ -60,10 +65,13 @@ export function NativeMapSurface({
     },
   }));
 
+  const restoreCamera = () => mapRef.current?.setCamera(convertToNativeCamera(cameraRef.current));
+
   // The native map drops camera commands that arrive before it is ready.
   const handleMapReady = () => {
     isReadyRef.current = true;
-    mapRef.current?.setCamera(convertToNativeCamera(cameraRef.current));
+    setIsReady(true);
+    restoreCamera();
   };
 
   const reportCamera = async ({ isGesture = false }: Details) => {
@@ -103,41 +111,45 @@ export function NativeMapSurface({
       ]}
     >
       <WindowPointContext value={getWindowPoint}>
-        <MapView
-          ref={mapRef}
-          provider={PROVIDER_GOOGLE}
-          initialCamera={nativeInitialCamera}
-          customMapStyle={googleMapStyles[colorScheme]}
-          userInterfaceStyle={colorScheme}
-          mapPadding={padding}
-          paddingAdjustmentBehavior="never"
-          minZoomLevel={MIN_CAMERA_ZOOM}
-          maxZoomLevel={MAX_CAMERA_ZOOM}
-          scrollEnabled={isInteractive}
-          zoomEnabled={isInteractive}
-          rotateEnabled={false}
-          pitchEnabled={false}
-          moveOnMarkerPress={false}
-          poiClickEnabled={false}
-          toolbarEnabled={false}
-          showsCompass={false}
-          showsIndoors={false}
-          showsMyLocationButton={false}
-          onMapReady={handleMapReady}
-          onRegionChangeStart={() => onCameraMoveStart?.()}
-          onRegionChangeComplete={(_region, details) => void reportCamera(details)}
-          onPress={handlePress}
-          style={StyleSheet.absoluteFill}
-        >
-          {circles?.map(({ id, ...circle }) => (
-            <NativeCircle key={id} {...circle} />
-          ))}
-          {polylines?.map(({ id, ...polyline }) => (
-            <NativePolyline key={id} {...polyline} />
-          ))}
-          {ownPosition && <OwnPositionMarker Marker={NativeMapMarker} point={ownPosition} />}
-          {children}
-        </MapView>
+        {isMounted && (
+          <MapView
+            ref={mapRef}
+            provider={PROVIDER_GOOGLE}
+            initialCamera={nativeInitialCamera}
+            customMapStyle={googleMapStyles[colorScheme]}
+            userInterfaceStyle={colorScheme}
+            mapPadding={padding}
+            paddingAdjustmentBehavior="never"
+            minZoomLevel={MIN_CAMERA_ZOOM}
+            maxZoomLevel={MAX_CAMERA_ZOOM}
+            scrollEnabled={isInteractive}
+            zoomEnabled={isInteractive}
+            rotateEnabled={false}
+            pitchEnabled={false}
+            moveOnMarkerPress={false}
+            // iOS ignores moveOnMarkerPress, and starts to centre the marker.
+            onMarkerPress={Platform.OS === 'ios' ? restoreCamera : undefined}
+            poiClickEnabled={false}
+            toolbarEnabled={false}
+            showsCompass={false}
+            showsIndoors={false}
+            showsMyLocationButton={false}
+            onMapReady={handleMapReady}
+            onRegionChangeStart={() => onCameraMoveStart?.()}
+            onRegionChangeComplete={(_region, details) => void reportCamera(details)}
+            onPress={handlePress}
+            style={StyleSheet.absoluteFill}
+          >
+            {circles?.map(({ id, ...circle }) => (
+              <NativeCircle key={id} {...circle} />
+            ))}
+            {polylines?.map(({ id, ...polyline }) => (
+              <NativePolyline key={id} {...polyline} />
+            ))}
+            {ownPosition && <OwnPositionMarker Marker={NativeMapMarker} point={ownPosition} />}
+            {children}
+          </MapView>
+        )}
       </WindowPointContext>
     </View>
   );

@@ -6,7 +6,11 @@ import { spacing } from '@/core/theme';
 /** While locked it takes no input, because a change would not reach the request in flight. */
 export function FieldStack({ isLocked, children }: { isLocked: boolean; children: ReactNode }) {
   return (
-    <View aria-hidden={isLocked} style={[styles.stack, isLocked && styles.locked]}>
+    <View
+      collapsable={false}
+      aria-hidden={isLocked}
+      style={[styles.stack, isLocked && styles.locked]}
+    >
       {children}
     </View>
   );

@@ -36,7 +36,8 @@ export function ExploredArea({ center, name, isHeatSpot, onChangeTarget }: Explo
   );
 
   return (
-    <View style={styles.area} aria-hidden={isSearching}>
+    // Otherwise aria-hidden would end view flattening, which detaches and reloads the native map.
+    <View collapsable={false} style={styles.area} aria-hidden={isSearching}>
       {view === 'map' ? (
         <PostMap
           {...areaProps}
