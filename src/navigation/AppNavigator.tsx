@@ -25,7 +25,8 @@ import { TabNavigator } from './TabNavigator';
 const StackNavigator = createNativeStackNavigator({
   initialRouteName: 'Tabs',
   layout: ({ children }) => <RootLayout>{children}</RootLayout>,
-  screenOptions: { headerShown: false },
+  // iOS 26 goes back on a swipe anywhere by default, which competes with sliders and maps.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   screens: {
     Tabs: TabNavigator,
     ...authScreens,

@@ -8,10 +8,12 @@ export function useCoverReturn(postId: string, isCoverOnScreen: boolean): boolea
   const navigation = useNavigation();
   useEffect(
     () =>
-      navigation.addListener('beforeRemove', () => {
+      navigation.addListener('beforeRemove', ({ data }) => {
         const transition = useCoverTransition.getState();
         if (transition?.postId !== postId) return;
-        setCoverTransition(isCoverOnScreen ? { ...transition, phase: 'closing' } : null);
+        // iOS reports a swipe-back as POP, after the screen has gone.
+        const shouldAnimate = isCoverOnScreen && data.action.type === 'GO_BACK';
+        setCoverTransition(shouldAnimate ? { ...transition, phase: 'closing' } : null);
       }),
     [navigation, postId, isCoverOnScreen],
   );
