@@ -2,7 +2,7 @@ import { PortalProvider } from '@gorhom/portal';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 
-import { ConfirmationHost } from '@/components/ui';
+import { ConfirmationHost, OverlayBackground } from '@/components/ui';
 import { useSessionStore } from '@/core/session';
 import { useRealtimeUpdates } from '@/features/chat';
 import { ReportOfferHost } from '@/features/moderation';
@@ -24,7 +24,7 @@ export function RootLayout({ children }: { children: ReactNode }) {
   useNotificationUpdates();
   return (
     <PortalProvider>
-      {children}
+      <OverlayBackground>{children}</OverlayBackground>
       <CoverTransitionHost />
       <ReportOfferHost />
       <ConfirmationHost />

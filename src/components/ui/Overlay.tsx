@@ -43,7 +43,10 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps) {
     <Portal>
       <View
         role="dialog"
+        collapsable={false}
         aria-modal={!isCovered}
+        // View does not pass aria-modal on to iOS.
+        accessibilityViewIsModal={!isCovered}
         aria-hidden={isCovered}
         aria-label={label}
         onAccessibilityEscape={onRequestClose}
@@ -54,3 +57,19 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps) {
     </Portal>
   );
 }
+
+/** Wraps the screens. Android has no modal views, so this hides them from TalkBack under an Overlay. */
+export function OverlayBackground({ children }: { children: ReactNode }) {
+  const isCovered = useOverlayStack(({ ids }) => ids.length > 0);
+  return (
+    <View
+      collapsable={false}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      style={styles.background}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ background: { flex: 1 } });

@@ -13,7 +13,7 @@ async function renderSlider(value = 1) {
     <ValueSlider label="Radius" values={[1, 2, 10]} value={value} valueText="" {...handlers} />,
   );
   await act(async () =>
-    fireEvent(screen.getByRole('slider'), 'layout', {
+    fireEvent(screen.getByRole('adjustable'), 'layout', {
       nativeEvent: { layout: { width: SLIDER_WIDTH } },
     }),
   );
@@ -61,7 +61,7 @@ it.each([
 ])("answers a screen reader's %s at %d with %d", async (actionName, value, expectedValue) => {
   const { onChange } = await renderSlider(value);
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName } });
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
 
   expect(onChange).toHaveBeenCalledWith(expectedValue);
 });

@@ -74,7 +74,8 @@ export function ValueSlider({
       <View
         accessible
         testID="value-slider"
-        role="slider"
+        // iOS maps role="slider" to no trait, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={lastIndex}

@@ -21,7 +21,7 @@ it('sends the name, the zone and the code that it shows', async () => {
   mockApi.onPost('/circles').reply(201, buildAdministeredCircle());
   await renderFilledForm();
   const shownCode = screen.getByText(/^\w{4}-\w{4}$/).props.children;
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 

@@ -28,7 +28,7 @@ it('publishes the chosen duration', async () => {
   await renderCompose(freeOwner);
   enterText('Message', '2 for 1 on sourdough');
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'decrement' },
   });
 

@@ -145,18 +145,18 @@ describe('controls', () => {
   it('lets a screen reader widen the radius', async () => {
     await renderMap();
 
-    fireEvent(screen.getByRole('slider', { name: 'Radius' }), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable', { name: 'Radius' }), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '3 km' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '3 km' });
     await waitFor(() => expect(getLatestParams().radiusKm).toBe(3));
   });
 
   it('shows the dragged radius without requesting it', async () => {
     await renderMap();
 
-    await act(async () => fireEvent(screen.getByRole('slider'), 'preview', 5));
+    await act(async () => fireEvent(screen.getByRole('adjustable'), 'preview', 5));
 
     expect(screen.getByText('5 km')).toBeOnTheScreen();
     expect(getLatestParams().radiusKm).toBe(2);

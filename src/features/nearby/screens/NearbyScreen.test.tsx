@@ -119,7 +119,7 @@ it('changes the radius from the filter sheet', async () => {
   await renderList();
 
   await pressButton('2 km');
-  fireEvent(await screen.findByRole('slider'), 'accessibilityAction', {
+  fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'decrement' },
   });
 
