@@ -47,13 +47,14 @@ export interface DraftValues {
 /** Exists from the moment the post is sent, because the server may have it from then on. */
 export interface DraftSubmission {
   request: ApiSchemas['CreatePostRequest'];
+  /** New for each submission: the key of a post that was since deleted answers 404 for good. */
+  idempotencyKey: string;
   /** Null until the server has confirmed the post. */
   postId: string | null;
   uploadedPhotoIds: string[];
 }
 
 export interface PostDraft {
-  /** Also the post's idempotency key. */
   id: string;
   /** Epoch milliseconds. */
   updatedAt: number;

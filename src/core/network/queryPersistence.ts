@@ -6,6 +6,7 @@ import type {
 } from '@tanstack/react-query-persist-client';
 
 import { onSignOut } from '../session';
+import { hasErrorCode } from './RequestError';
 
 // Android cannot read back an AsyncStorage value larger than 2 MB.
 const MAX_PERSISTED_CHARACTERS = 600_000;
@@ -44,6 +45,8 @@ export const queryPersistOptions: Omit<PersistQueryClientOptions, 'queryClient'>
   maxAge: MAX_CACHE_AGE_MS,
   dehydrateOptions: {
     // A query whose refetch failed still holds the data that the offline screens show.
-    shouldDehydrateQuery: (query) => query.state.data !== undefined,
+    // After a 404 the viewer has lost access to that data, and a restart must not bring it back.
+    shouldDehydrateQuery: ({ state }) =>
+      state.data !== undefined && !hasErrorCode(state.error, 'not_found'),
   },
 };

@@ -48,7 +48,6 @@ export function getPostContentValues(post: Post): Partial<DraftValues> {
     kind: post.kind,
     text: post.text,
     anonymous: post.anonymous,
-    locMode: post.locMode,
     circleId: post.circle?.id ?? null,
     asBusiness: post.business !== null,
     ...(post.balloonType && {

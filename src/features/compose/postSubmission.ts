@@ -89,7 +89,7 @@ export async function publishDraft(
   let { postId } = submission;
   if (!postId) {
     try {
-      postId = (await createPost(submission.request, draft.id)).id;
+      postId = (await createPost(submission.request, submission.idempotencyKey)).id;
     } catch (error) {
       // Only a rejection proves that no post exists, which makes the draft editable again.
       if (isRejection(error)) await updateSubmission(draft.id, null);

@@ -32,7 +32,9 @@ export function useBalloonCopy(form: DraftForm, onCopied: () => void) {
       void removePhotoFiles(form.getValues('photos'), photoPicker);
       const coverIndex = post.photos.findIndex(({ id }) => id === post.coverPhotoId);
       const coverPhotoId = photos[coverIndex]?.id ?? null;
-      form.update({ ...getPostContentValues(post), photos, coverPhotoId });
+      // The copy goes to the form's point, so the earlier post's precision does not carry over.
+      const locMode = post.anonymous ? 'approx' : form.getValues('locMode');
+      form.update({ ...getPostContentValues(post), locMode, photos, coverPhotoId });
       onCopied();
     },
     onError: showError,

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -39,7 +40,12 @@ export function useComposer(draftId: string, initialValues: DraftValues) {
     if (!point) return setIsPickingPoint(true);
 
     const request = buildCreateRequest(values, { ...choices, point });
-    const submission = { request, postId: null, uploadedPhotoIds: [] };
+    const submission = {
+      request,
+      idempotencyKey: randomUUID(),
+      postId: null,
+      uploadedPhotoIds: [],
+    };
     publisher.publish({ id: draftId, values, submission });
   };
 

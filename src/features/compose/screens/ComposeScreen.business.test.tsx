@@ -95,6 +95,7 @@ describe('duplicating an earlier balloon', () => {
   const earlierBalloon = buildPost({
     text: 'Rye is out of the oven',
     business: { id: 'business-1', name: 'Corner Bakery', logoUrl: null },
+    locMode: 'exact',
     publishAt: '2026-05-01T08:00:00Z',
     expiresAt: '2026-05-01T11:00:00Z',
     photos: [buildPhoto({ id: 'photo-1' }), buildPhoto({ id: 'photo-2' })],
@@ -115,6 +116,17 @@ describe('duplicating an earlier balloon', () => {
 
     expect(await screen.findByRole('button', { name: 'Photo 2, cover' })).toBeOnTheScreen();
     expect(await publishPost()).toMatchObject({ text: 'Rye is out of the oven', durationHours: 3 });
+  });
+
+  it("keeps the owner's position approximate when the copy is posted as the person", async () => {
+    await renderCompose(proOwner);
+    await pressControl('button', 'Duplicate an earlier balloon');
+    await pressControl('button', /Rye is out of the oven/);
+    await screen.findByRole('button', { name: 'Photo 2, cover' });
+
+    await pressControl('switch', 'Post as Corner Bakery');
+
+    expect(await publishPost()).toMatchObject({ businessId: null, locMode: 'approx' });
   });
 
   it('keeps the form when a photo cannot be downloaded', async () => {

@@ -207,6 +207,22 @@ describe('failed publication', () => {
     expect(secondKey).toBe(firstKey);
   });
 
+  it('publishes with a new key if the unconfirmed post was deleted meanwhile', async () => {
+    const { navigation } = await composeBalloon();
+    mockApi.onPost('/posts').timeout();
+    await publishPost();
+    mockApi.onPost('/posts').reply(404, { code: 'not_found' });
+    await pressControl('button', 'Retry');
+    await screen.findByLabelText('Message');
+    mockApi.onPost('/posts').reply(201, buildPost());
+
+    await pressControl('button', 'Publish');
+    await waitForDetail(navigation);
+
+    const [firstKey, , thirdKey] = getIdempotencyKeys('/posts');
+    expect(thirdKey).not.toBe(firstKey);
+  });
+
   it('uploads only the missing photo when a reopened draft is retried', async () => {
     (await interruptSecondUpload()).unmount();
     const [draft] = await readStoredDrafts();
