@@ -74,3 +74,12 @@ def test_duplicate_is_subject_to_limit(member_client, pro_business):
     posts = PostFactory.create_batch(10, business=pro_business)
 
     assert member_client.post(get_post_url(posts[0].id, "duplicate")).status_code == 429
+
+
+def test_three_requests_with_one_idempotency_key_use_one_of_ten_posts(member_client):
+    for _ in range(3):
+        publish_post(member_client, idempotency_key="draft-1")
+
+    statuses = [publish_post(member_client).status_code for _ in range(10)]
+
+    assert statuses == [201] * 9 + [429]
