@@ -5,6 +5,7 @@ import pytest
 from django.core.management import CommandError, call_command
 
 from accounts.tests.clients import create_client
+from businesses.models import Business
 from dev.logins import get_or_create_test_user
 from dev.town.seeding.posts import get_sample_posts
 from posts.choices import AlertType, BalloonType, EventCategory
@@ -14,6 +15,7 @@ from posts.tests.factories import PostFactory
 pytestmark = pytest.mark.usefixtures("db", "clock")
 
 TOWN_AREA = {"lat": 48.2, "lng": 11.3, "radiusKm": 2}
+CONTACT_FIELDS = ("whatsapp", "phone", "website", "instagram", "facebook", "tiktok")
 
 
 def seed_demo(*arguments):
@@ -48,6 +50,18 @@ def test_seed_demo_gives_first_test_login_threads_circles_and_notifications():
 
     for path in ("threads", "circles", "me/notifications", "me/posts"):
         assert client.get(f"/api/v1/{path}").json()["results"], path
+
+
+def test_seed_demo_creates_business_contacts_that_pass_validation_unchanged():
+    seed_demo()
+
+    for business in Business.objects.all():
+        contacts = {name: getattr(business, name) or None for name in CONTACT_FIELDS}
+        client = create_client(business.owner)
+        response = client.patch(f"/api/v1/businesses/{business.id}", contacts, format="json")
+
+        assert response.status_code == 200, response.json()
+        assert {name: response.json()[name] for name in CONTACT_FIELDS} == contacts
 
 
 def test_seed_demo_keeps_active_sample_posts():

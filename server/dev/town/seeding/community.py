@@ -46,7 +46,7 @@ def seed_business(town: Town, residents: Residents, sample: SampleBusiness) -> B
         defaults={
             **sample.profile,
             "point": town.get_point(sample.at).to_geos(),
-            "country_code": "GB",
+            "country_code": "DE",
             "time_zone": town.time_zone,
             "pro_until": timezone.now() + timedelta(days=PRO_PERIOD_DAYS)
             if sample.is_pro
