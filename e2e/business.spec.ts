@@ -26,7 +26,7 @@ test("a baker sets up split hours, buys Pro and schedules tomorrow's offer", asy
   const page = await openApp({ user: baker, path: '/settings' });
 
   await clickButton(page, /Activate business/);
-  await clickButton(page, 'Add a logo');
+  await clickButton(page, 'Add logo');
   await choosePhotos(page, [createPhotoFile()], () => clickButton(page, 'Choose from library'));
   await fillBusinessBasics(page);
   await enterSplitHours(page);

@@ -58,7 +58,7 @@ test("an admin starts a building's circle, posts in it and removes a member", as
   await expect(page.getByRole('heading', { name: '1 member' })).toBeVisible();
 
   await tomPage.reload();
-  await expect(tomPage.getByText("This circle isn't available")).toBeVisible();
+  await expect(tomPage.getByText('This circle is no longer available')).toBeVisible();
   await tomPage.goto(`/join/${inviteCode}`);
   await getButton(tomPage, 'Join circle').click();
   await expect(tomPage.getByText(/You were removed from this circle/)).toBeVisible();

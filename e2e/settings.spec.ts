@@ -16,7 +16,7 @@ test('a new name shows in Settings', async ({ openApp }) => {
 
   await page.getByText('Edit profile').click();
   await page.getByLabel('Display name').fill('Mara 🎈');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Save changes' }).click();
   await expect(page.getByText('Profile saved')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
 

@@ -36,8 +36,12 @@ async function seedSubscription(page: Page, user: TestUser, subscription: Stored
 test('business card', async ({ openApp }) => {
   const owner = await signInTestLogin('Sofia');
   const { business } = (await owner.api.get('/me/business')).data;
-  const page = await openApp({ user: await createUser(), path: `/businesses/${business.id}` });
-  await captureText(page, 'Posted today', 'card', true);
+  const page = await openApp({
+    user: await signInTestLogin('Maya'),
+    path: `/businesses/${business.id}`,
+  });
+  await expect(page.getByText(/2 for 1 on sourdough/)).toBeVisible();
+  await captureScreen(page, 'town-business', { small: true });
 
   await clickButton(page, /^(Today|Closed today)/);
   await page.getByText('Posted today').scrollIntoViewIfNeeded();

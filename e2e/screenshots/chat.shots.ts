@@ -1,11 +1,71 @@
-import { captureScreen, createUser, expect, goOffline, test } from '../support';
+import type { ApiSchemas } from '@/services/types';
+
+import {
+  captureScreen,
+  createUser,
+  expect,
+  goOffline,
+  goOnline,
+  signInTestLogin,
+  test,
+} from '../support';
 import { openMessageMenu, sendMessages, sendRequest, typeAndSend } from '../support/chat';
 import { createPost } from '../support/posts';
 
 // Posts that these scenarios publish stay out of the demo town's other screenshots.
 const OUTSKIRTS = { lat: 48.7, lng: 11.3 };
 const QUESTION = 'Anyone know a good bike repair nearby?';
+const LONG_NAME = 'Maximiliane von Hohenberg-Schwarzenfeld';
 const MISSING_THREAD_PATH = '/threads/00000000-0000-4000-8000-000000000000';
+
+test('a conversation in the sample town', async ({ openApp }) => {
+  const { data } = await (await signInTestLogin('Lena')).api.get('/me/posts');
+  const alert = data.results.find((post: ApiSchemas['Post']) => post.alertType === 'lost_pet');
+  const page = await openApp({
+    user: await signInTestLogin('Maya'),
+    path: `/threads/${alert.threadId}`,
+  });
+  await expect(page.getByText(/watching the swans/)).toBeVisible();
+  await captureScreen(page, 'town-conversation');
+});
+
+test('long names and text', async ({ page, openApp }) => {
+  const [author, neighbour] = [await createUser(LONG_NAME), await createUser()];
+  const text =
+    'The residents meeting moved to https://example.com/residents/2027/extraordinary-general-meeting';
+  const { threadId } = await createPost(author, OUTSKIRTS, { text });
+  await sendMessages(page, neighbour, threadId, ['Thanks!']);
+  await sendMessages(page, author, threadId, [text]);
+  const requestId = await sendRequest(page, author, neighbour, text);
+  await openApp({ user: neighbour, path: `/threads/${threadId}` });
+  await expect(page.getByText('Thanks!')).toBeVisible();
+  await captureScreen(page, 'chat-long-text', { small: true });
+
+  await page.goto(`/threads/${requestId}`);
+  await expect(page.getByText('wants to message you')).toBeVisible();
+  await captureScreen(page, 'chat-request-long-text', { small: true });
+
+  await page.goto('/messages');
+  await expect(page.getByText(LONG_NAME)).toBeVisible();
+  await goOffline(page);
+  await captureScreen(page, 'messages-offline', { small: true });
+
+  await goOnline(page);
+  await page.goto('/inbox');
+  await expect(page.getByText(`${LONG_NAME} replied`)).toBeVisible();
+  await goOffline(page);
+  await captureScreen(page, 'inbox-offline', { small: true });
+});
+
+test('a closed conversation', async ({ page, openApp }) => {
+  const [lena, jonas] = [await createUser('Lena'), await createUser('Jonas')];
+  const threadId = await sendRequest(page, lena, jonas, 'Is the cot still available?');
+  await sendMessages(page, jonas, threadId, ['Sorry, it went this morning.']);
+  await jonas.api.post(`/users/${lena.id}/block`);
+  await openApp({ user: lena, path: `/threads/${threadId}` });
+  await expect(page.getByText(/can't send messages|no longer available/)).toBeVisible();
+  await captureScreen(page, 'chat-closed');
+});
 
 test('conversation', async ({ page, openApp }) => {
   const author = await createUser('Lena');

@@ -32,7 +32,7 @@ test('blocking, and the block list', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Block this post' }).click();
   await captureScreen(page, 'block-confirmation');
   await page.getByRole('button', { name: 'Block post' }).click();
-  await expect(page.getByText('Hidden. Report it too?')).toBeVisible();
+  await expect(page.getByText('Blocked. Report it too?')).toBeVisible();
   await captureScreen(page, 'block-report-offer');
 
   await user.api.post(`/users/${author.id}/block`);

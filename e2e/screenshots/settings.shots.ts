@@ -59,7 +59,7 @@ test('settings profile', async ({ openApp }) => {
 
   await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByLabel('Display name').fill(' ');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Save changes' }).click();
   await expect(page.getByText("This can't be empty.")).toBeVisible();
   await captureScreen(page, 'profile-error');
 });

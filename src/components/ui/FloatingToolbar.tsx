@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, durationsMs, MIN_TARGET_SIZE, spacing } from '@/core/theme';
 
+import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 export const TOOLBAR_HEIGHT = MIN_TARGET_SIZE + 2 * spacing.sm;
@@ -15,12 +16,14 @@ export const TOOLBAR_HEIGHT = MIN_TARGET_SIZE + 2 * spacing.sm;
 interface FloatingToolbarProps {
   /** True once the cover has scrolled away, so that text passes under a solid bar. */
   isOpaque: boolean;
+  /** Shown while the bar is opaque. */
+  title?: string;
   /** The trailing buttons. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A back button and actions over a screen that starts with a photo or a map. */
-export function FloatingToolbar({ isOpaque, children }: FloatingToolbarProps) {
+export function FloatingToolbar({ isOpaque, title, children }: FloatingToolbarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -38,6 +41,17 @@ export function FloatingToolbar({ isOpaque, children }: FloatingToolbarProps) {
         onPress={() => navigation.goBack()}
         style={styles.back}
       />
+      {isOpaque && !!title && (
+        <AppText
+          variant="header"
+          centered
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      )}
       {children}
     </View>
   );
@@ -62,5 +76,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
+  title: { flex: 1, alignSelf: 'center' },
   back: { marginRight: 'auto' },
 }));

@@ -38,6 +38,9 @@ export function Sheet({ visible, title, onClose, children }: SheetProps) {
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <BottomSheet
             enablePanDownToClose
+            // Over-drag pads the content below the screen's edge, and focus can scroll that into view.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             onClose={onClose}
             topInset={insets.top}
             maxDynamicContentSize={height * MAX_HEIGHT_RATIO}

@@ -1,5 +1,6 @@
 export * from './ActionSheet';
 export * from './AppText';
+export * from './Badge';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
@@ -11,6 +12,7 @@ export * from './FormTextField';
 export * from './GradientFill';
 export * from './Icon';
 export * from './IconButton';
+export * from './LayoutSkeletons';
 export * from './ListRow';
 export * from './NextPageFooter';
 export * from './Notice';

@@ -81,27 +81,29 @@ export function WelcomeIllustration() {
       <View style={StyleSheet.absoluteFill}>
         <StreetBackdrop />
       </View>
-      <SampleMarker
-        icon={Coffee}
-        label={t('illustration.question')}
-        fill="surfaceElevated"
-        content="text"
-        style={styles.balloon}
-      />
-      <SampleMarker
-        icon={PawPrint}
-        label={t('illustration.alert')}
-        fill="alertCaution"
-        content="onBright"
-        style={styles.alert}
-      />
-      <SampleMarker
-        icon={Music}
-        label={t('illustration.event')}
-        fill="event"
-        content="onSolid"
-        style={styles.event}
-      />
+      <View style={styles.markerArea}>
+        <SampleMarker
+          icon={Coffee}
+          label={t('illustration.question')}
+          fill="surfaceElevated"
+          content="text"
+          style={styles.balloon}
+        />
+        <SampleMarker
+          icon={PawPrint}
+          label={t('illustration.alert')}
+          fill="alertCaution"
+          content="onBright"
+          style={styles.alert}
+        />
+        <SampleMarker
+          icon={Music}
+          label={t('illustration.event')}
+          fill="event"
+          content="onSolid"
+          style={styles.event}
+        />
+      </View>
       <View style={styles.appIconShadow}>
         <Image source={require('../../../../assets/icon.png')} alt="" style={styles.appIcon} />
       </View>
@@ -110,7 +112,8 @@ export function WelcomeIllustration() {
 }
 
 const useStyles = createThemedStyles(({ shadows }) => ({
-  illustration: { flexGrow: 1, minHeight: 250, alignItems: 'center', justifyContent: 'flex-end' },
+  illustration: { flexGrow: 1, minHeight: 250, alignItems: 'center' },
+  markerArea: { flex: 1, alignSelf: 'stretch' },
   marker: {
     position: 'absolute',
     flexDirection: 'row',
@@ -129,9 +132,9 @@ const useStyles = createThemedStyles(({ shadows }) => ({
     height: TAIL_SIZE,
     transform: [{ rotate: '45deg' }],
   },
-  balloon: { top: '20%', right: '8%' },
-  alert: { top: '38%', left: '7%', borderRadius: radii.tag },
-  event: { top: '54%', right: '6%' },
+  balloon: { top: '24%', right: '8%' },
+  alert: { top: '48%', left: '7%', borderRadius: radii.tag },
+  event: { top: '66%', right: '6%' },
   appIconShadow: { borderRadius: radii.card, boxShadow: shadows.accent },
   appIcon: { width: APP_ICON_SIZE, height: APP_ICON_SIZE, borderRadius: radii.card },
 }));

@@ -65,10 +65,12 @@ function IdeaOptions({ draft, onSelect }: Pick<IdeasSheetProps, 'draft' | 'onSel
 
   if (error) {
     return (
-      <>
-        <Notice icon={CircleAlert} tone="danger" message={describeError(error)} />
-        <Button label={t('common:retry')} variant="secondary" onPress={() => mutate(draft)} />
-      </>
+      <Notice
+        icon={CircleAlert}
+        tone="danger"
+        message={describeError(error)}
+        action={{ label: t('common:retry'), onPress: () => mutate(draft) }}
+      />
     );
   }
   if (!ideas) {

@@ -8,13 +8,18 @@ import { GuestPrompt } from '@/features/auth';
 
 import { useOwnBusiness } from '../hooks/useOwnBusiness';
 
+interface OwnBusinessGateProps {
+  skeleton: ReactNode;
+  children: ReactNode;
+}
+
 /** Renders `children` for a member, once it is known whether they have a business. */
-export function OwnBusinessGate({ children }: { children: ReactNode }) {
+export function OwnBusinessGate({ skeleton, children }: OwnBusinessGateProps) {
   const { t } = useTranslation('business');
   const userId = useSessionUserId();
   const { query } = useOwnBusiness();
   if (!userId) {
     return <GuestPrompt icon={Store} title={t('guest.title')} message={t('guest.message')} />;
   }
-  return query.data === undefined ? <QueryFallback query={query} /> : children;
+  return query.data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : children;
 }

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { AppText, Icon, ListRow, requestConfirmation, Touchable } from '@/components/ui';
-import { createThemedStyles, iconSizes, radii, spacing } from '@/core/theme';
+import { Badge, ListRow, requestConfirmation, Touchable } from '@/components/ui';
 
 import { useOwnBusiness } from '../hooks/useOwnBusiness';
 import { PRO_FEATURE_ICONS, type ProFeature } from '../proFeatures';
@@ -19,7 +18,6 @@ interface ProLockProps {
 /** Without Pro, replaces `children` with a locked row that opens the upgrade prompt. */
 export function ProLock({ feature, children }: ProLockProps) {
   const { t } = useTranslation('business');
-  const styles = useStyles();
   const navigation = useNavigation();
   const { isPro } = useOwnBusiness();
   if (isPro) return children;
@@ -45,27 +43,8 @@ export function ProLock({ feature, children }: ProLockProps) {
       <ListRow
         icon={PRO_FEATURE_ICONS[feature]}
         label={label}
-        trailing={
-          <View style={styles.badge}>
-            <Icon icon={Lock} size={iconSizes.small} color="accent" />
-            <AppText variant="captionStrong" color="accent">
-              {t('lock.badge')}
-            </AppText>
-          </View>
-        }
+        trailing={<Badge icon={Lock} label={t('lock.badge')} />}
       />
     </Touchable>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.full,
-    backgroundColor: colors.accentSurface,
-  },
-}));

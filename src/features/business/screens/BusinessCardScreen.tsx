@@ -11,12 +11,13 @@ import { BusinessCardSkeleton } from '../components/card/BusinessCardSkeleton';
 import { useBusiness } from '../hooks/useBusiness';
 
 export function BusinessCardScreen({ route }: StaticScreenProps<StackRoutes['BusinessCard']>) {
-  const { t } = useTranslation('business');
+  const { t } = useTranslation(['business', 'common']);
   const navigation = useNavigation();
   const query = useBusiness(route.params.businessId);
   const isGone = hasErrorCode(query.error, 'not_found');
 
   if (query.data && !isGone) return <BusinessCardContent business={query.data} query={query} />;
+  if (query.isLoading) return <BusinessCardSkeleton />;
   return (
     <Screen>
       <ScreenHeader title={t('card.title')} />
@@ -25,10 +26,10 @@ export function BusinessCardScreen({ route }: StaticScreenProps<StackRoutes['Bus
           icon={Store}
           title={t('card.goneTitle')}
           message={t('card.goneMessage')}
-          action={{ label: t('card.goneAction'), onPress: () => navigation.goBack() }}
+          action={{ label: t('common:goBack'), onPress: () => navigation.goBack() }}
         />
       ) : (
-        <QueryFallback query={query} skeleton={<BusinessCardSkeleton />} />
+        <QueryFallback query={query} />
       )}
     </Screen>
   );

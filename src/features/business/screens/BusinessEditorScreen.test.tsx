@@ -213,7 +213,7 @@ describe('logo', () => {
     mockApi.onPut(`${BUSINESS_URL}/logo`).networkError();
     const { waitUntilClosed } = await renderEditor(null);
     await fillRequiredFields();
-    await press('Add a logo');
+    await press('Add logo');
     await press('Choose from library');
     await press('Activate for free');
     await screen.findByText(/Your details are saved, but the logo isn't/);
@@ -241,7 +241,7 @@ describe('logo', () => {
     const { adapters } = await renderEditor();
     adapters.photoPicker.pickPhotos.mockResolvedValue({ status: 'denied' });
 
-    await press('Add a logo');
+    await press('Add logo');
     await press('Take a photo');
 
     expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();

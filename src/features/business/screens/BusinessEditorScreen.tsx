@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, Screen, ScreenHeader } from '@/components/ui';
+import { FormSkeleton, IconButton, Screen, ScreenHeader } from '@/components/ui';
 
 import { BusinessForm } from '../components/editor/BusinessForm';
 import { OwnBusinessGate } from '../components/OwnBusinessGate';
@@ -26,7 +26,7 @@ export function BusinessEditorScreen() {
           )
         }
       />
-      <OwnBusinessGate>
+      <OwnBusinessGate skeleton={<FormSkeleton />}>
         <BusinessForm />
       </OwnBusinessGate>
     </Screen>

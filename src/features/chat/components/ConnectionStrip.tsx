@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/ui';
 import { useIsOnline, useSocketState } from '@/core/network';
+import { spacing } from '@/core/theme';
 import { realtimeSocket } from '@/services/realtime';
 
 // One closed connection is routine: it happens whenever the access token expires.
@@ -18,14 +19,7 @@ export function ConnectionStrip() {
       connectionId === null && failureCount >= MIN_REPORTED_FAILURE_COUNT,
   );
   if (!isOnline) {
-    return (
-      <Notice
-        icon={WifiOff}
-        message={t('connection.offline')}
-        tone="warning"
-        style={styles.strip}
-      />
-    );
+    return <Notice icon={WifiOff} message={t('connection.offline')} style={styles.strip} />;
   }
   if (!isReconnecting) return null;
   return (
@@ -39,4 +33,4 @@ export function ConnectionStrip() {
   );
 }
 
-const styles = StyleSheet.create({ strip: { borderRadius: 0 } });
+const styles = StyleSheet.create({ strip: { borderRadius: 0, paddingHorizontal: spacing.lg } });

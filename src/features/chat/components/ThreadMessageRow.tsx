@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, GradientFill, Icon, Touchable, UserAvatar } from '@/components/ui';
+import { AppText, Badge, GradientFill, Icon, Touchable, UserAvatar } from '@/components/ui';
 import { createThemedStyles, iconSizes, MIN_TARGET_SIZE, radii, spacing } from '@/core/theme';
 import { describeErrorCode, formatClockTime } from '@/i18n';
 import type { ThreadMessage } from '@/services/threads';
@@ -92,13 +92,7 @@ function SenderLine({ message: { sender, isPostAuthor } }: { message: ThreadMess
         </AppText>
       )}
       {/* The tag cannot be imitated by a user who is named "Author". */}
-      {isPostAuthor && (
-        <View style={styles.authorTag}>
-          <AppText variant="captionStrong" color="accent">
-            {t('author')}
-          </AppText>
-        </View>
-      )}
+      {isPostAuthor && <Badge label={t('author')} />}
     </View>
   );
 }
@@ -137,12 +131,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   ownContent: { alignItems: 'flex-end' },
   shrinking: { flexShrink: 1 },
   senderLine: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  authorTag: {
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xxs,
-    borderRadius: radii.full,
-    backgroundColor: colors.accentSurface,
-  },
   bubble: {
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,

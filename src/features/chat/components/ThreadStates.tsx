@@ -44,19 +44,19 @@ export function EmptyThread({ thread }: { thread: ThreadDetail }) {
 }
 
 export function UnavailableThread() {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'common']);
   const navigation = useNavigation();
   return (
     <StateView
       icon={MessageCircleOff}
       title={t('conversation.unavailableTitle')}
       message={t('conversation.unavailableMessage')}
-      action={{ label: t('conversation.goBack'), onPress: () => navigation.goBack() }}
+      action={{ label: t('common:goBack'), onPress: () => navigation.goBack() }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  skeleton: { flex: 1, justifyContent: 'flex-end', gap: spacing.md, padding: spacing.lg },
+  skeleton: { flex: 1, gap: spacing.md, padding: spacing.lg },
   ownRow: { alignItems: 'flex-end' },
 });

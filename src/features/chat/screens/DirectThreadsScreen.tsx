@@ -15,7 +15,11 @@ export function DirectThreadsScreen() {
   const isGuest = useSessionUserId() === null;
   return (
     <Screen>
-      <TabHeader title={t('list.title')} trailing={<AccountButton />} />
+      <TabHeader
+        title={t('list.title')}
+        subtitle={t('list.subtitle')}
+        trailing={<AccountButton />}
+      />
       {isGuest ? (
         <GuestPrompt
           icon={MessageCircle}

@@ -4,13 +4,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback, Screen, ScreenHeader, StateView } from '@/components/ui';
+import { QueryFallback, RowGroupsSkeleton, Screen, ScreenHeader, StateView } from '@/components/ui';
 import { hasErrorCode } from '@/core/network';
 import { useSessionUserId } from '@/core/session';
 import { GuestPrompt } from '@/features/auth';
 import { circleQuery, circlesQuery, type Circle } from '@/services/circles';
 
 import { evictCircle } from '../circleCache';
+import { ZONE_PREVIEW_HEIGHT } from './ZonePreview';
 
 interface CircleLoaderProps {
   circleId: string;
@@ -44,7 +45,12 @@ export function CircleLoader({ circleId, children }: CircleLoaderProps) {
     <Screen>
       <ScreenHeader title={t('circle')} />
       {isGuest && <GuestPrompt icon={Lock} title={t('guest.title')} message={t('guest.message')} />}
-      {!isGuest && !isUnavailable && <QueryFallback query={query} />}
+      {!isGuest && !isUnavailable && (
+        <QueryFallback
+          query={query}
+          skeleton={<RowGroupsSkeleton bannerHeight={ZONE_PREVIEW_HEIGHT} />}
+        />
+      )}
       {!isGuest && isUnavailable && (
         <StateView
           icon={Lock}

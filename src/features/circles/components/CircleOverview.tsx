@@ -36,7 +36,7 @@ export function CircleOverview({ circle }: { circle: Circle }) {
         label={t('detail.compose')}
         onPress={() => navigation.navigate('Compose', params)}
       />
-      <AppText variant="header" role="heading">
+      <AppText variant="metaStrong" color="textMuted" role="heading">
         {t('detail.posts')}
       </AppText>
     </>

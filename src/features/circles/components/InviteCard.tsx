@@ -48,7 +48,6 @@ export function InviteCard({ circleName, inviteCode }: { circleName: string; inv
       <IconButton
         icon={ShareIcon}
         variant="muted"
-        color="accent"
         label={t('invite.share')}
         onPress={() => void shareInvitation().catch(showError)}
       />

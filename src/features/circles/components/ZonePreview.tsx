@@ -5,6 +5,8 @@ import type { GeoPoint } from '@/core/geo';
 import { formatRadius, METERS_PER_KILOMETER } from '@/features/map';
 import { MapPreview } from '@/platform';
 
+export const ZONE_PREVIEW_HEIGHT = 176;
+
 export function ZonePreview({ center, radiusKm }: { center: GeoPoint; radiusKm: number }) {
   const { t } = useTranslation('circles');
   return (
@@ -18,4 +20,4 @@ export function ZonePreview({ center, radiusKm }: { center: GeoPoint; radiusKm: 
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 176 } });
+const styles = StyleSheet.create({ map: { height: ZONE_PREVIEW_HEIGHT } });

@@ -109,6 +109,6 @@ it('replaces a cached circle once the viewer has been removed', async () => {
 
   await queryClient.invalidateQueries({ queryKey: ['circles'] });
 
-  expect(await screen.findByText("This circle isn't available")).toBeVisible();
+  expect(await screen.findByText('This circle is no longer available')).toBeVisible();
   expect(screen.queryByText('New door code')).not.toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, PagedList, QueryFallback, ScreenHeader } from '@/components/ui';
+import { AppText, Card, PagedList, QueryFallback, ScreenHeader } from '@/components/ui';
 import type { StackRoutes } from '@/core/routes';
 import { formatRadius } from '@/features/map';
 import { PostCard, useUnexpired } from '@/features/posts';
@@ -48,7 +48,9 @@ function CircleContent({ circle }: { circle: Circle }) {
         header={<CircleOverview circle={circle} />}
         empty={
           query.data ? (
-            <AppText color="textMuted">{t('detail.noPosts')}</AppText>
+            <Card>
+              <AppText color="textMuted">{t('detail.noPosts')}</AppText>
+            </Card>
           ) : (
             <QueryFallback query={query} />
           )

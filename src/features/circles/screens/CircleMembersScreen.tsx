@@ -66,12 +66,13 @@ function MemberList({ circle }: { circle: Circle }) {
             },
             {
               icon: Flag,
-              label: t('members.report'),
+              label: t('members.report', { name: selectedMember.user.displayName }),
               onPress: () => setReportedUserId(selectedMember.user.id),
             },
             {
               icon: Ban,
-              label: t('members.block'),
+              label: t('members.block', { name: selectedMember.user.displayName }),
+              destructive: true,
               onPress: () => {
                 const { id, displayName } = selectedMember.user;
                 void confirmBlock({ type: 'user', id }, displayName);

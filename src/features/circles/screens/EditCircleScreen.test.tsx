@@ -14,7 +14,7 @@ async function saveName(name: string) {
     params: { circleId: 'circle-1' },
   });
   fireEvent.changeText(await screen.findByLabelText('Name'), name);
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Save changes' }));
   return view;
 }
 

@@ -83,7 +83,7 @@ export function JoinCircleScreen({ route }: StaticScreenProps<StackRoutes['JoinC
           name="typedCode"
           label={t('invite.code')}
           placeholder={t('join.placeholder')}
-          hint={t('join.hint')}
+          hint={linkedCode ? undefined : t('join.hint')}
           autoFocus={!linkedCode}
           autoCapitalize="characters"
           autoComplete="off"

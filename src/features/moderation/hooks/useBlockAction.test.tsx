@@ -47,7 +47,7 @@ it('offers a report after blocking an anonymous post', async () => {
 
   await pressButton('Block post');
 
-  expect(await screen.findByText('Hidden. Report it too?')).toBeVisible();
+  expect(await screen.findByText('Blocked. Report it too?')).toBeVisible();
 });
 
 it('resolves to false when cancelled', async () => {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
@@ -28,13 +29,19 @@ export function BlockListScreen() {
 }
 
 function BlockList() {
-  const { t } = useTranslation('moderation');
+  const { t } = useTranslation(['moderation', 'common']);
+  const navigation = useNavigation();
   const query = useInfiniteQuery(blocksQuery);
   const blocks = query.data?.pages.flatMap((page) => page.results);
   if (!blocks) return <QueryFallback query={query} />;
   if (blocks.length === 0) {
     return (
-      <StateView icon={ShieldCheck} title={t('list.emptyTitle')} message={t('list.emptyMessage')} />
+      <StateView
+        icon={ShieldCheck}
+        title={t('list.emptyTitle')}
+        message={t('list.emptyMessage')}
+        action={{ label: t('common:goBack'), onPress: () => navigation.goBack() }}
+      />
     );
   }
   return (

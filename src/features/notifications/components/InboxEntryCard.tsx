@@ -13,6 +13,8 @@ import { describeInboxEntry } from '../describeInboxEntry';
 import { NOTIFICATION_STYLES } from '../notificationStyles';
 import { hasTarget, openNotificationTarget } from '../notificationTarget';
 
+const DOT_SIZE = 14;
+
 interface InboxEntryCardProps {
   entry: InboxEntry;
   isNew: boolean;
@@ -30,21 +32,33 @@ export const InboxEntryCard = memo(function InboxEntryCard({ entry, isNew }: Inb
     <Card style={styles.card}>
       <View style={[styles.tile, { backgroundColor: colors[fill] }]}>
         <Icon icon={icon} color={content} />
+        {isNew && (
+          <View
+            style={[styles.dot, { backgroundColor: colors.heart, borderColor: colors.surface }]}
+          />
+        )}
       </View>
       <View style={styles.texts}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <View style={styles.titleLine}>
+          <AppText variant="metaStrong" color={isNew ? 'accent' : 'textMuted'} style={styles.title}>
+            {title}
+          </AppText>
+          <AppText variant="meta" color="textMuted">
+            {formatAge(entry.createdAt, now)}
+          </AppText>
+        </View>
         {/* A moderator's reason has no other screen, so it is shown whole. */}
-        {!!body && <AppText numberOfLines={entry.reason ? undefined : 2}>{body}</AppText>}
+        {!!body && (
+          <AppText variant="bodyMedium" numberOfLines={entry.reason ? undefined : 2}>
+            {body}
+          </AppText>
+        )}
         {!!context && (
           <AppText variant="meta" color="textMuted" numberOfLines={1}>
             {context}
           </AppText>
         )}
-        <AppText variant="caption" color={isNew ? 'accent' : 'textMuted'}>
-          {formatAge(entry.createdAt, now)}
-        </AppText>
       </View>
-      {isNew && <View style={[styles.dot, { backgroundColor: colors.heart }]} />}
     </Card>
   );
   if (!hasTarget(entry)) return <View accessible>{card}</View>;
@@ -60,6 +74,16 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.field,
   },
-  texts: { flex: 1, gap: spacing.xxs },
-  dot: { width: spacing.sm, height: spacing.sm, marginTop: spacing.sm, borderRadius: radii.full },
+  texts: { flex: 1, gap: spacing.xs },
+  titleLine: { flexDirection: 'row', gap: spacing.sm },
+  title: { flex: 1 },
+  dot: {
+    position: 'absolute',
+    top: -spacing.xs,
+    right: -spacing.xs,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderWidth: 2,
+    borderRadius: radii.full,
+  },
 });

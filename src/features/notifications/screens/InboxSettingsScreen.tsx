@@ -7,6 +7,7 @@ import {
   OfflineNotice,
   QueryFallback,
   RowGroup,
+  RowGroupsSkeleton,
   Screen,
   ScreenBody,
   ScreenHeader,
@@ -42,7 +43,7 @@ function PreferenceList() {
   const { query, changePreference } = useNotificationPreferences();
   const hasDirectMessages = useDirectMessagesEnabled();
   const preferences = query.data;
-  if (!preferences) return <QueryFallback query={query} />;
+  if (!preferences) return <QueryFallback query={query} skeleton={<RowGroupsSkeleton />} />;
 
   const renderSwitch = (name: keyof NotificationPreferences, type: InboxEntry['type']) => (
     <SwitchRow

@@ -6,7 +6,15 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ListRow, Notice, OfflineNotice, RowGroup, Skeleton, SkeletonBlock } from '@/components/ui';
+import {
+  ListRow,
+  Notice,
+  OfflineNotice,
+  RowGroup,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonRowGroup,
+} from '@/components/ui';
 import { radii, spacing } from '@/core/theme';
 import { useOpenOperatorLink, useViewerQuery } from '@/features/auth';
 import type { Me } from '@/services/me';
@@ -55,8 +63,8 @@ export function MemberSettingsSkeleton() {
   return (
     <Skeleton style={styles.skeleton}>
       <SkeletonBlock height={88} borderRadius={radii.card} />
-      <SkeletonBlock height={158} borderRadius={radii.card} />
-      <SkeletonBlock height={210} borderRadius={radii.card} />
+      <SkeletonRowGroup />
+      <SkeletonRowGroup />
     </Skeleton>
   );
 }

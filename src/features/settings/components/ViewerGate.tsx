@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { QueryFallback } from '@/components/ui';
+import { QueryFallback, RowGroupsSkeleton } from '@/components/ui';
 import { useSessionUserId } from '@/core/session';
 import { GuestPrompt, useViewerQuery } from '@/features/auth';
 import type { Me } from '@/services/me';
@@ -11,7 +11,7 @@ interface ViewerGateProps {
 }
 
 /** Renders `children` with the account, or else the guest, loading, offline or error state. */
-export function ViewerGate({ skeleton, children }: ViewerGateProps) {
+export function ViewerGate({ skeleton = <RowGroupsSkeleton />, children }: ViewerGateProps) {
   const isGuest = useSessionUserId() === null;
   const query = useViewerQuery();
   if (isGuest) return <GuestPrompt />;

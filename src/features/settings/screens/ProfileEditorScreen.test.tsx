@@ -25,7 +25,7 @@ it('saves the trimmed name', async () => {
   await renderProfile();
 
   typeName('  Mara K ');
-  await pressButton('Save');
+  await pressButton('Save changes');
 
   await waitFor(() =>
     expect(getRequestBodies('patch', '/me')).toEqual([{ displayName: 'Mara K' }]),
@@ -39,7 +39,7 @@ it.each([
   await renderProfile();
 
   typeName(name);
-  await pressButton('Save');
+  await pressButton('Save changes');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -49,7 +49,7 @@ it('keeps the typed name when saving fails', async () => {
   await renderProfile();
 
   typeName('Mara K');
-  await pressButton('Save');
+  await pressButton('Save changes');
 
   await screen.findByText(/That took too long/);
   expect(screen.getByDisplayValue('Mara K')).toBeOnTheScreen();
@@ -59,7 +59,7 @@ it('asks before discarding an unsaved name', async () => {
   await renderProfile();
 
   typeName('Mara K');
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled());
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Save changes' })).toBeEnabled());
   await pressButton('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  FormSkeleton,
   FormTextField,
   ListRow,
   RowGroup,
@@ -71,7 +72,9 @@ export function ProfileEditorScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('profile.title')} />
-      <ViewerGate>{(viewer) => <ProfileEditor viewer={viewer} />}</ViewerGate>
+      <ViewerGate skeleton={<FormSkeleton />}>
+        {(viewer) => <ProfileEditor viewer={viewer} />}
+      </ViewerGate>
     </Screen>
   );
 }

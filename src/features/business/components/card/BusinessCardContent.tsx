@@ -12,12 +12,10 @@ import { businessPostsQuery } from '@/services/posts';
 
 import { HiddenBusinessNotice } from '../HiddenBusinessNotice';
 import { BusinessDetails } from './BusinessDetails';
-import { BusinessHeading, MAP_OVERLAP } from './BusinessHeading';
+import { BusinessHeading, MAP_HEIGHT, MAP_OVERLAP } from './BusinessHeading';
 import { BusinessMenu } from './BusinessMenu';
 import { ContactButtons } from './ContactButtons';
 import { TodayPosts } from './TodayPosts';
-
-const MAP_HEIGHT = 150;
 
 interface BusinessCardContentProps {
   business: Business;
@@ -59,7 +57,7 @@ export function BusinessCardContent({ business, query }: BusinessCardContentProp
           <TodayPosts business={business} />
         </View>
       </ScrollView>
-      <FloatingToolbar isOpaque={isPastMap}>
+      <FloatingToolbar isOpaque={isPastMap} title={business.name}>
         <BusinessMenu business={business} />
       </FloatingToolbar>
     </View>

@@ -13,6 +13,7 @@ import { describeOpenStatus } from '../../openingHours';
 import { BusinessLogo } from '../BusinessLogo';
 import { HeartButton } from './HeartButton';
 
+export const MAP_HEIGHT = 150;
 export const MAP_OVERLAP = 28;
 
 export function BusinessHeading({ business }: { business: Business }) {

@@ -44,7 +44,6 @@ export function BusinessMenu({ business }: { business: Business }) {
           !business.isOwner && {
             label: t('card.report'),
             icon: Flag,
-            destructive: true,
             onPress: asMember(() => setIsReporting(true)),
           },
         ]}

@@ -21,7 +21,7 @@ import { PointField } from './PointField';
 import { RegionField } from './RegionField';
 
 export function BusinessForm() {
-  const { t } = useTranslation('business');
+  const { t } = useTranslation(['business', 'common']);
   const navigation = useNavigation();
   const { toast } = useAdapters();
   const isOnline = useIsOnline();
@@ -56,7 +56,7 @@ export function BusinessForm() {
             <Notice icon={CircleAlert} tone="danger" message={saveError} />
           )}
           <Button
-            label={t(business ? 'editor.save' : 'editor.create')}
+            label={t(business ? 'common:save' : 'editor.create')}
             disabled={!isOnline}
             loading={formState.isSubmitting}
             onPress={submit}

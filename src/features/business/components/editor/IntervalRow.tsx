@@ -54,8 +54,9 @@ export function IntervalRow({ number, interval, onChange, onRemove }: IntervalRo
         <IconButton
           icon={Trash}
           label={t('hours.remove', { number })}
-          variant="muted"
+          color="textMuted"
           onPress={onRemove}
+          style={styles.removeButton}
         />
       )}
     </View>
@@ -63,7 +64,9 @@ export function IntervalRow({ number, interval, onChange, onRemove }: IntervalRo
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
   times: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // Reaches into the gutter, so that both times fit on one line at 320 pt.
+  removeButton: { marginRight: -spacing.md },
   time: { alignItems: 'flex-start', gap: spacing.xs },
 });

@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { Button, Notice, Skeleton, SkeletonBlock, useOpenUrl } from '@/components/ui';
+import { AppText, Button, Notice, Skeleton, SkeletonBlock, useOpenUrl } from '@/components/ui';
 import { radii } from '@/core/theme';
 
 import type { Billing } from '../../hooks/useBilling';
@@ -60,12 +60,18 @@ export function BillingActions({ billing, state }: BillingActionsProps) {
     <>
       {outcome && <Notice {...OUTCOME_NOTICES[outcome]} message={t(`pro.outcome.${outcome}`)} />}
       {canSubscribe && (
-        <Button
-          label={t(state === 'none' ? 'pro.subscribe' : 'pro.resubscribe', { price })}
-          loading={pendingAction === 'purchase'}
-          disabled={pendingAction === 'restore'}
-          onPress={() => runAction('purchase')}
-        />
+        <>
+          {' '}
+          <Button
+            label={t(state === 'none' ? 'pro.subscribe' : 'pro.resubscribe', { price })}
+            loading={pendingAction === 'purchase'}
+            disabled={pendingAction === 'restore'}
+            onPress={() => runAction('purchase')}
+          />
+          <AppText variant="caption" color="textMuted" centered>
+            {t('pro.billingNote')}
+          </AppText>
+        </>
       )}
       {state === 'active' || state === 'cancelled' ? (
         <Button

@@ -4,7 +4,6 @@ import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 
 import {
-  AppText,
   Icon,
   ListRow,
   Notice,
@@ -67,11 +66,6 @@ export function ProOverview() {
           />
         ))}
       </RowGroup>
-      {billing && !isPro && (
-        <AppText variant="meta" color="textMuted">
-          {t('pro.billingNote')}
-        </AppText>
-      )}
     </ScreenBody>
   );
 }
