@@ -1,9 +1,7 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 
-import { exitWithMessage, runCommand } from './environment';
+import { exitWithMessage } from './environment';
+import { exportPhoneBundles, type PhoneBundle } from './phoneBundles';
 
 const MAX_BUNDLE_BYTES = 6_000_000;
 const DEVELOPMENT_MODULE = /^\/?(dev|test|e2e)\/|node_modules\/(maplibre-gl|react-native-web)\//;
@@ -37,14 +35,7 @@ interface IntrospectedConfig {
   };
 }
 
-function checkBundle(platform: string, outputDirectory: string): string[] {
-  const directory = path.join(outputDirectory, '_expo/static/js', platform);
-  const sourceMapName = readdirSync(directory).find((name) => name.endsWith('.map'));
-  if (!sourceMapName) return [`${platform}: no source map in ${directory}`];
-
-  const sourceMapPath = path.join(directory, sourceMapName);
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
-  const byteCount = statSync(sourceMapPath.replace(/\.map$/, '')).size;
+function checkBundle({ platform, sources, byteCount }: PhoneBundle): string[] {
   console.log(`${platform}: ${sources.length} modules, ${(byteCount / 1e6).toFixed(2)} MB`);
 
   const failures = sources
@@ -86,22 +77,5 @@ function checkPermissions(): string[] {
   ];
 }
 
-const outputDirectory = mkdtempSync(path.join(tmpdir(), 'hereabouts-export-'));
-// React Native ships no Hermes compiler for Linux on Arm.
-const bytecodeOptions =
-  process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-runCommand('expo', [
-  'export',
-  '--source-maps',
-  ...bytecodeOptions,
-  '--output-dir',
-  outputDirectory,
-]);
-
-const failures = [
-  ...checkBundle('ios', outputDirectory),
-  ...checkBundle('android', outputDirectory),
-  ...checkPermissions(),
-];
-rmSync(outputDirectory, { recursive: true });
+const failures = [...exportPhoneBundles().flatMap(checkBundle), ...checkPermissions()];
 if (failures.length > 0) exitWithMessage(failures.join('\n'));
