@@ -5,7 +5,7 @@ from typing import Any
 from config.settings.base import env
 
 REDIS_TIMEOUT_SECONDS = 1
-DATABASE_POOL_TIMEOUT_SECONDS = 10
+
 
 REDIS_TIMEOUT_OPTIONS = {
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
@@ -14,15 +14,14 @@ REDIS_TIMEOUT_OPTIONS = {
 
 
 def build_databases(database_url: str) -> dict[str, Any]:
-    database = env.db_url_config(database_url, engine="django.contrib.gis.db.backends.postgis")
-    database["CONN_HEALTH_CHECKS"] = True
+    database = env.db_url_config(database_url, engine="common.database")
     database["OPTIONS"] = {
         # JIT compilation and parallel workers both displace the nearest-neighbour index scan.
         "options": "-c jit=off -c max_parallel_workers_per_gather=0",
         "pool": {
             "min_size": 1,
             "max_size": env.int("DATABASE_POOL_SIZE", default=8),
-            "timeout": DATABASE_POOL_TIMEOUT_SECONDS,
+            "timeout": env.int("DATABASE_POOL_TIMEOUT_SECONDS", default=10),
         },
         **database.get("OPTIONS", {}),
     }
