@@ -1,4 +1,5 @@
 import json
+import tracemalloc
 
 import pytest
 from asgiref.testing import ApplicationCommunicator
@@ -7,6 +8,7 @@ from django.core.asgi import get_asgi_application
 from common.asgi import BodySizeLimitMiddleware
 
 RESPONSE_TIMEOUT_SECONDS = 60
+MEBIBYTE = 1024 * 1024
 
 
 def start_request(content_type, content_length=None):
@@ -26,7 +28,7 @@ async def receive_error(request):
 
 @pytest.mark.parametrize(
     ("content_type", "content_length"),
-    [(b"application/json", 64 * 1024 + 1), (b"multipart/form-data; boundary=x", 21 * 1024 * 1024)],
+    [(b"application/json", 64 * 1024 + 1), (b"multipart/form-data; boundary=x", 21 * MEBIBYTE)],
 )
 async def test_declared_length_is_refused_before_body_arrives(content_type, content_length):
     request = start_request(content_type, content_length)
@@ -41,3 +43,18 @@ async def test_chunked_body_is_refused_before_it_ends():
         await request.send_input({"type": "http.request", "body": bytes(40_000), "more_body": True})
 
     assert await receive_error(request) == (413, "payload_too_large")
+
+
+async def test_chunked_upload_is_refused_without_buffering():
+    request = start_request(b"multipart/form-data; boundary=x")
+    chunk = {"type": "http.request", "body": bytes(MEBIBYTE), "more_body": True}
+    tracemalloc.start()
+
+    for _ in range(21):
+        await request.send_input(chunk)
+    error = await receive_error(request)
+
+    _, peak_bytes = tracemalloc.get_traced_memory()
+    tracemalloc.stop()
+    assert error == (413, "payload_too_large")
+    assert peak_bytes < 10 * MEBIBYTE

@@ -131,3 +131,11 @@ def test_file_over_byte_limit_is_rejected():
 def test_image_over_pixel_limit_is_rejected(size):
     with pytest.raises(PayloadTooLargeError, match="pixels"):
         process_image(encode_image(Image.new("1", size), "PNG"))
+
+
+def test_pixel_limit_is_checked_before_decoding():
+    # Decoding these first bytes of the file would raise InvalidImageError.
+    truncated_content = encode_image(Image.new("1", (8001, 8000)), "PNG")[:100]
+
+    with pytest.raises(PayloadTooLargeError, match="pixels"):
+        process_image(truncated_content)

@@ -6,12 +6,15 @@ guest, non-member, member, removed member, owner, suspended user, moderator.
 A path parameter `fooId` takes the id of `AccessScenario.foo`. `ids` names another attribute.
 """
 
+import re
 from collections.abc import Callable
 from dataclasses import dataclass, field
 
 from accounts.services.sessions import start_session
 from common.tests.images import create_image_upload
 from posts.tests.requests import CENTER
+from tests.access.openapi import OPERATIONS
+from tests.access.scenario import ROLES
 
 
 @dataclass(frozen=True)
@@ -21,6 +24,19 @@ class Row:
     # The body, or the query of a GET. A function receives the scenario.
     data: dict | Callable = field(default_factory=dict)
     ids: dict[str, str] = field(default_factory=dict)
+
+    def get_status(self, role):
+        return self.statuses[ROLES.index(role)]
+
+    def get_data(self, scenario):
+        return self.data(scenario) if callable(self.data) else self.data
+
+    def get_path_parameters(self, scenario):
+        parameters = {}
+        for name in re.findall(r"{(\w+)Id}", OPERATIONS[self.operation_id]["path"]):
+            resource = getattr(scenario, self.ids.get(name, name))
+            parameters[f"{name}Id"] = str(getattr(resource, "id", resource))
+        return parameters
 
 
 def allow_everyone(status):

@@ -1,5 +1,3 @@
-import re
-
 import pytest
 
 from tests.access.http_matrix import ROWS
@@ -8,19 +6,11 @@ from tests.access.scenario import ROLES
 
 
 def send_request(scenario, row, role):
-    def get_id(match):
-        resource = getattr(scenario, row.ids.get(match[1], match[1]))
-        return str(getattr(resource, "id", resource))
-
     operation = OPERATIONS[row.operation_id]
-    url = "/api/v1" + re.sub(r"{(\w+)Id}", get_id, operation["path"])
-    data = row.data(scenario) if callable(row.data) else row.data
+    url = "/api/v1" + operation["path"].format(**row.get_path_parameters(scenario))
+    data = row.get_data(scenario)
     options = {"format": "multipart"} if "file" in data else {}
     return getattr(scenario.create_client(role), operation["method"])(url, data, **options)
-
-
-def get_status(row, role):
-    return row.statuses[ROLES.index(role)]
 
 
 def test_every_operation_has_row():
@@ -54,7 +44,7 @@ def test_role_receives_status(scenario, row, role, expected_status):
 
 @pytest.mark.parametrize(
     "row",
-    [row for row in ROWS if get_status(row, "owner") < 300 and get_status(row, "suspended") == 403],
+    [row for row in ROWS if row.get_status("owner") < 300 and row.get_status("suspended") == 403],
     ids=lambda row: row.operation_id,
 )
 def test_suspension_also_stops_owner(scenario, row):
