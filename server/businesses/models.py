@@ -33,7 +33,7 @@ class Business(models.Model):
     tiktok = models.CharField(max_length=MAX_URL_LENGTH, blank=True)
     website = models.CharField(max_length=MAX_URL_LENGTH, blank=True)
     differentiator = models.CharField(max_length=MAX_DIFFERENTIATOR_LENGTH, blank=True)
-    # Hearts on the business plus hearts on its posts.
+    # Hearts on the business plus hearts on its public posts.
     hearts_count = models.PositiveIntegerField(default=0)
     pro_until = models.DateTimeField(null=True, blank=True)
     hidden_at = models.DateTimeField(null=True, blank=True)

@@ -11,7 +11,7 @@ from posts.constants import RATE_LIMIT_WINDOW
 from posts.models import EventInfo, Photo, Post
 from posts.selectors.access import get_post_from, get_visible_posts
 from posts.services.announcements import announce_change
-from posts.services.hearts import add_to_business_hearts_count
+from posts.services.hearts import subtract_business_hearts
 from posts.services.locking import lock_posts, require_owner
 from posts.services.photos import erase_photos
 from posts.signals import event_cancelled, post_deleted
@@ -43,8 +43,7 @@ def delete_circle_posts(*, circle: Circle) -> None:
 def _erase_post(post: Post) -> None:
     _announce_removal(post)
     post_deleted.send(Post, post=post)
-    if post.business_id is not None:
-        add_to_business_hearts_count(post.business_id, -post.hearts_count)
+    subtract_business_hearts(Post.objects.filter(id=post.id), Sum("hearts_count"))
     erase_photos(post.photos.all())
     for dependants in (post.hearts, post.votes, post.sightings, post.rsvps):
         dependants.all().delete()
@@ -66,9 +65,7 @@ def _erase_post(post: Post) -> None:
 def _delete_rows(posts: QuerySet[Post]) -> None:
     for post in lock_posts(posts).order_by("id"):
         _announce_removal(post)
-    business_hearts = posts.exclude(business=None).values_list("business").order_by("business")
-    for business_id, hearts_count in business_hearts.annotate(total=Sum("hearts_count")):
-        add_to_business_hearts_count(business_id, -hearts_count)
+    subtract_business_hearts(posts, Sum("hearts_count"))
     erase_photos(Photo.objects.filter(post__in=posts))
     posts.delete()
 

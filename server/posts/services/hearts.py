@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import F
+from django.db.models import Aggregate, F, QuerySet
 
 from accounts.models import User
 from businesses.models import Business
@@ -25,12 +25,22 @@ def remove_heart(*, user: User, post_id: UUID) -> None:
         _add_to_hearts_count(post, -1)
 
 
-def add_to_business_hearts_count(business_id: UUID, difference: int) -> None:
-    Business.objects.filter(id=business_id).update(hearts_count=F("hearts_count") + difference)
+def subtract_business_hearts(posts: QuerySet[Post], hearts_total: Aggregate) -> None:
+    """Lower each business's count by `hearts_total` of its public posts among `posts`."""
+    rows = _filter_counted_posts(posts).values_list("business").order_by("business")
+    for business_id, hearts_count in rows.annotate(total=hearts_total):
+        Business.objects.filter(id=business_id).update(
+            hearts_count=F("hearts_count") - hearts_count
+        )
+
+
+def _filter_counted_posts(posts: QuerySet[Post]) -> QuerySet[Post]:
+    # A business's count is public, so hearts on a circle's posts would reveal those posts.
+    return posts.filter(business__isnull=False, circle=None)
 
 
 def _add_to_hearts_count(post: Post, difference: int) -> None:
     post.hearts_count += difference
     post.save(update_fields=["hearts_count"])
-    if post.business_id is not None:
-        add_to_business_hearts_count(post.business_id, difference)
+    business_ids = _filter_counted_posts(Post.objects.filter(id=post.id)).values("business")
+    Business.objects.filter(id__in=business_ids).update(hearts_count=F("hearts_count") + difference)

@@ -6,7 +6,7 @@ from accounts.models import User
 from posts.choices import RsvpState
 from posts.models import EventInfo, Post
 from posts.services.alerts import remove_user_votes
-from posts.services.hearts import add_to_business_hearts_count
+from posts.services.hearts import subtract_business_hearts
 from posts.services.locking import lock_posts
 
 
@@ -24,9 +24,7 @@ def remove_user_reactions(*, user: User) -> None:
 def _remove_hearts(user: User) -> None:
     posts = Post.objects.filter(hearts__user=user)
     posts.update(hearts_count=F("hearts_count") - 1)
-    business_hearts = posts.exclude(business=None).values_list("business").order_by("business")
-    for business_id, hearts_count in business_hearts.annotate(total=Count("id")):
-        add_to_business_hearts_count(business_id, -hearts_count)
+    subtract_business_hearts(posts, Count("id"))
     user.post_hearts.all().delete()
 
 

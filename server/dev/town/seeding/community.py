@@ -62,7 +62,8 @@ def seed_business(town: Town, residents: Residents, sample: SampleBusiness) -> B
 
 
 def recount_business_hearts(business: Business) -> None:
-    post_hearts_count = business.posts.aggregate(total=Sum("hearts_count", default=0))["total"]
+    public_posts = business.posts.filter(circle=None)
+    post_hearts_count = public_posts.aggregate(total=Sum("hearts_count", default=0))["total"]
     business.hearts_count = business.hearts.count() + post_hearts_count
     business.save(update_fields=["hearts_count"])
 
