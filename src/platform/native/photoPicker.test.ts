@@ -91,6 +91,14 @@ it('stores the photo in the document directory', async () => {
   expect([...storedUris]).toEqual([photo.uri]);
 });
 
+it("deletes the picker's copy of the original", async () => {
+  storedUris.add('file:///cache/original.heic');
+
+  await pickFromLibrary();
+
+  expect(storedUris).not.toContain('file:///cache/original.heic');
+});
+
 it('returns at most maxCount photos when the system picker ignores the limit', async () => {
   expect(await pickFromLibrary(Array(3).fill({ width: 800, height: 600 }), 2)).toHaveLength(2);
 });

@@ -22,6 +22,10 @@ function getStoredFile(photo: LocalPhoto): File {
   return new File(getPhotoDirectory(), Paths.basename(photo.uri));
 }
 
+function deleteFile(file: File): void {
+  if (file.exists) file.delete();
+}
+
 async function storeCompressedCopy(source: LocalPhoto): Promise<LocalPhoto> {
   const context = ImageManipulator.manipulate(source.uri);
   const scale = getPhotoScale(source);
@@ -61,8 +65,13 @@ export const nativePhotoPicker: PhotoPicker = {
 
     // Sequential, because one decoded camera image can take 200 MB.
     const photos: LocalPhoto[] = [];
-    for (const asset of result.assets.slice(0, maxCount)) {
-      photos.push(await storeCompressedCopy(asset));
+    try {
+      for (const asset of result.assets.slice(0, maxCount)) {
+        photos.push(await storeCompressedCopy(asset));
+      }
+    } finally {
+      // These are the picker's copies in the app's cache, and they keep their GPS metadata.
+      result.assets.forEach(({ uri }) => deleteFile(new File(uri)));
     }
     return { status: 'picked', photos };
   },
@@ -76,8 +85,7 @@ export const nativePhotoPicker: PhotoPicker = {
   getPhotoUri: (photo) => getStoredFile(photo).uri,
 
   async removePhoto(photo) {
-    const file = getStoredFile(photo);
-    if (file.exists) file.delete();
+    deleteFile(getStoredFile(photo));
   },
 
   async appendPhoto(form, fieldName, photo) {
