@@ -1,32 +1,15 @@
 import { rmSync } from 'node:fs';
-import path from 'node:path';
 
-import {
-  DATABASE_URL,
-  E2E_API_PORT,
-  ROOT_DIRECTORY,
-  runManage,
-  runPython,
-} from '../../dev/scripts/environment';
+import { runManage, runPython } from '../../dev/scripts/environment';
 import { requireGeoLibraries } from '../../dev/scripts/prerequisites';
-
-const databaseUrl = new URL(DATABASE_URL);
-databaseUrl.pathname += '_e2e';
-
-const env = {
-  DJANGO_SETTINGS_MODULE: 'dev.settings',
-  DATABASE_URL: databaseUrl.href,
-  API_PORT: String(E2E_API_PORT),
-  MEDIA_ROOT: path.join(ROOT_DIRECTORY, '.expo/e2e/media'),
-  REDIS_URL: '',
-};
+import { API_ENVIRONMENT } from './apiEnvironment';
 
 if (!process.env.E2E_KEEP_DATABASE) {
   requireGeoLibraries();
-  rmSync(env.MEDIA_ROOT, { recursive: true, force: true });
-  runManage(['create_database', '--recreate'], env);
-  runManage(['migrate', '--verbosity', '0'], env);
-  runManage(['seed_demo'], env);
+  rmSync(API_ENVIRONMENT.MEDIA_ROOT, { recursive: true, force: true });
+  runManage(['create_database', '--recreate'], API_ENVIRONMENT);
+  runManage(['migrate', '--verbosity', '0'], API_ENVIRONMENT);
+  runManage(['seed_demo'], API_ENVIRONMENT);
 }
 
 runPython(
@@ -35,7 +18,7 @@ runPython(
     'uvicorn',
     'dev.asgi:application',
     '--port',
-    env.API_PORT,
+    API_ENVIRONMENT.API_PORT,
     '--lifespan',
     'off',
     '--log-level',
@@ -43,5 +26,5 @@ runPython(
     '--timeout-keep-alive',
     '300',
   ],
-  env,
+  API_ENVIRONMENT,
 );
