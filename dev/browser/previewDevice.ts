@@ -9,6 +9,8 @@ export interface PreviewDevice {
   /** The answer to the next location prompt. */
   locationAnswer: 'granted' | 'denied';
   isLocationCoarse: boolean;
+  /** True leaves each position read unanswered. */
+  isLocationPending: boolean;
   isCameraDenied: boolean;
   isCalendarDenied: boolean;
   /** False shows the Pro screen as the production entry does. */
@@ -31,6 +33,7 @@ const DEFAULT_DEVICE: PreviewDevice = {
   locationPermission: 'undetermined',
   locationAnswer: 'granted',
   isLocationCoarse: false,
+  isLocationPending: false,
   isCameraDenied: false,
   isCalendarDenied: false,
   hasBilling: true,

@@ -35,3 +35,9 @@ test('location timeout', async ({ openApp }) => {
   await expect(page.getByText(/We couldn't find you/)).toBeVisible();
   await captureScreen(page, 'location-timeout');
 });
+
+test('location pending', async ({ openApp }) => {
+  const page = await openApp({ isLocationPending: true });
+  await expect(page.getByRole('progressbar', { name: /^Finding/ })).toBeVisible();
+  await captureScreen(page, 'location-locating');
+});

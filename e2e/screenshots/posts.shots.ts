@@ -9,6 +9,8 @@ import {
   type TestUser,
 } from '../support';
 import { createBusiness, grantPro } from '../support/businesses';
+import { getMessageField } from '../support/compose';
+import { openReportQueue } from '../support/moderation';
 import { buildEventDetails, createPost } from '../support/posts';
 
 // Outside the demo town's default radius, so that these posts stay off the map's screenshots.
@@ -176,4 +178,28 @@ test('my posts', async ({ openApp }) => {
   const page = await openApp({ position, user, path: '/settings/posts' });
   await expect(page.getByText('On the map')).toBeVisible();
   await captureScreen(page, 'my-posts', { small: true });
+});
+
+test('my posts with a draft and a hidden post', async ({ openApp, context }) => {
+  const [user, reporter] = [await createUser(), await createUser()];
+  const post = await createPost(user, postPoint, { text: 'Designer watches, half price' });
+  await reporter.api.post(`/posts/${post.id}/report`, { reason: 'spam' });
+  const adminPage = await context.newPage();
+  await openReportQueue(adminPage);
+  await adminPage.getByRole('link', { name: post.text }).click();
+  await adminPage.getByLabel('Reason for the author').fill('Counterfeit goods are not allowed.');
+  await adminPage.getByRole('button', { name: 'Hide content' }).click();
+  await expect(adminPage.getByText('Done: Hide content.')).toBeVisible();
+  await adminPage.close();
+
+  const page = await openApp({ position, user, path: '/compose' });
+  await getMessageField(page).fill('Has anyone got a ladder that I could borrow on Saturday?');
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  await page.goto('/settings/posts');
+  await expect(page.getByText('Expired or hidden')).toBeVisible();
+  await captureScreen(page, 'my-posts-draft-and-hidden', { small: true });
+
+  await page.getByRole('button', { name: /Designer watches/ }).click();
+  await expect(page.getByText(/^A moderator hid this post/)).toBeVisible();
+  await captureScreen(page, 'detail-hidden');
 });

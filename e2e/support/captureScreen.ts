@@ -15,14 +15,19 @@ const BROWSER_ONLY_RULES = [
   'nested-interactive',
 ];
 
+/** A change of theme or size redraws a map a moment later, so each frame waits for idle maps. */
+async function captureFrame(page: Page) {
+  await expect(page.locator('[data-testid=map-surface][aria-busy=true]:visible')).toHaveCount(0);
+  return page.screenshot();
+}
+
 /** Writes the first frame that repeats. A spinner never settles, so the attempts are bounded. */
 async function writeSettledFrame(page: Page, fileName: string) {
-  await expect(page.locator('[data-testid=map-surface][aria-busy=true]:visible')).toHaveCount(0);
-  let frame = await page.screenshot();
+  let frame = await captureFrame(page);
   for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt++) {
     await page.waitForTimeout(SETTLE_INTERVAL_MS);
     const previousFrame = frame;
-    frame = await page.screenshot();
+    frame = await captureFrame(page);
     if (frame.equals(previousFrame)) break;
   }
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });

@@ -1,6 +1,9 @@
 import { format, isValid, parse } from 'date-fns';
+import { View } from 'react-native';
 
-import { MIN_TARGET_SIZE, radii, spacing, typography, useAppTheme } from '@/core/theme';
+import { AppText } from '@/components/ui';
+import { createThemedStyles, MIN_TARGET_SIZE, radii, spacing } from '@/core/theme';
+import { formatClockTime, formatDay } from '@/i18n';
 import type { DateTimeFieldProps } from '@/platform';
 
 const INPUTS = {
@@ -9,31 +12,45 @@ const INPUTS = {
   datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm" },
 };
 
+/** Draws a phone's date and time buttons under a transparent browser input. */
 export function BrowserDateTimeField(props: DateTimeFieldProps) {
-  const { colors } = useAppTheme();
+  const styles = useStyles();
   const { type, pattern } = INPUTS[props.mode];
+  const texts = [
+    props.mode !== 'time' && formatDay(props.value),
+    props.mode !== 'date' && formatClockTime(props.value),
+  ].filter((text) => text !== false);
   return (
-    <input
-      type={type}
-      aria-label={props.label}
-      value={format(props.value, pattern)}
-      min={props.minimumDate && format(props.minimumDate, pattern)}
-      max={props.maximumDate && format(props.maximumDate, pattern)}
-      onChange={(event) => {
-        const value = parse(event.target.value, pattern, props.value);
-        if (isValid(value)) props.onChange(value);
-      }}
-      style={{
-        minHeight: MIN_TARGET_SIZE,
-        maxWidth: '100%',
-        boxSizing: 'border-box',
-        padding: `0 ${spacing.sm}px`,
-        border: 0,
-        borderRadius: radii.field,
-        font: `${typography.body.fontSize}px Roboto, system-ui, sans-serif`,
-        color: colors.text,
-        background: colors.control,
-      }}
-    />
+    <View style={styles.row}>
+      {texts.map((text) => (
+        <View key={text} aria-hidden style={styles.pill}>
+          <AppText>{text}</AppText>
+        </View>
+      ))}
+      <input
+        type={type}
+        aria-label={props.label}
+        value={format(props.value, pattern)}
+        min={props.minimumDate && format(props.minimumDate, pattern)}
+        max={props.maximumDate && format(props.maximumDate, pattern)}
+        onChange={(event) => {
+          const value = parse(event.target.value, pattern, props.value);
+          if (isValid(value)) props.onChange(value);
+        }}
+        onClick={(event) => event.currentTarget.showPicker()}
+        style={{ position: 'absolute', inset: 0, width: '100%', opacity: 0, cursor: 'pointer' }}
+      />
+    </View>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', gap: spacing.xs + spacing.xxs },
+  pill: {
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.field,
+    backgroundColor: colors.control,
+  },
+}));

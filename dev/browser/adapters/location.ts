@@ -13,7 +13,9 @@ export const browserLocation: LocationAdapter = {
   },
 
   async readPosition() {
-    const { locationPermission, position, isLocationCoarse } = readPreviewDevice();
+    const { locationPermission, position, isLocationCoarse, isLocationPending } =
+      readPreviewDevice();
+    if (isLocationPending) return new Promise(() => {});
     return locationPermission === 'granted' && position
       ? { ...position, isCoarse: isLocationCoarse }
       : null;

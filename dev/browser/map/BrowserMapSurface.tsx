@@ -99,6 +99,7 @@ export function BrowserMapSurface({
   }, []);
 
   useEffect(() => {
+    map?.getContainer().setAttribute('aria-busy', 'true');
     map?.setStyle(buildStreetMapStyle(colorScheme), { diff: false });
   }, [map, colorScheme]);
 

@@ -30,11 +30,6 @@
         field-sizing: content;
       }
 
-      /* A phone's multiline input grows with its text. */
-      textarea {
-        field-sizing: content;
-      }
-
       /* A desktop browser reports no insets, so the element that measures them gets a phone's. */
       body > [style*='safe-area-inset-top'] {
         padding: 20px 0 0 !important;

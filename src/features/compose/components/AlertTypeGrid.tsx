@@ -1,6 +1,6 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText, FieldError, Icon, Notice, Touchable } from '@/components/ui';
 import { createThemedStyles, iconSizes, radii, spacing } from '@/core/theme';
@@ -19,6 +19,9 @@ const ALERT_TYPES = [
   'community',
 ] as const;
 
+/** At the default text size. Larger text gets fewer columns, so that no word breaks. */
+const MIN_TILE_WIDTH = 84;
+
 type AlertType = (typeof ALERT_TYPES)[number];
 
 const URGENT_COLORS = { icon: 'danger', selected: 'onSolid' } as const;
@@ -28,6 +31,7 @@ const CAUTION_COLORS = { icon: 'warning', selected: 'onBright' } as const;
 export function AlertTypeGrid({ form: { values, update, getError } }: { form: DraftForm }) {
   const { t } = useTranslation(['compose', 'posts']);
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { toast } = useAdapters();
 
   const selectType = (alertType: AlertType) => {
@@ -55,7 +59,11 @@ export function AlertTypeGrid({ form: { values, update, getError } }: { form: Dr
               role="radio"
               aria-checked={isSelected}
               onPress={() => selectType(alertType)}
-              style={[styles.tile, isSelected && (isUrgent ? styles.urgent : styles.caution)]}
+              style={[
+                styles.tile,
+                { minWidth: MIN_TILE_WIDTH * fontScale },
+                isSelected && (isUrgent ? styles.urgent : styles.caution),
+              ]}
             >
               <Icon
                 icon={POST_TYPE_ICONS[alertType]}
@@ -81,10 +89,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexBasis: '30%',
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.md,
-    paddingHorizontal: spacing.xxs,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.field,
     backgroundColor: colors.surfaceMuted,
   },

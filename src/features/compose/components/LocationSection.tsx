@@ -7,8 +7,7 @@ import { MIN_TARGET_SIZE, spacing } from '@/core/theme';
 
 interface LocationSectionProps {
   pointDescription: string;
-  /** Omit if the point cannot be moved. */
-  onMove?: () => void;
+  onMove: () => void;
   children: ReactNode;
 }
 
@@ -23,17 +22,15 @@ export function LocationSection({ pointDescription, onMove, children }: Location
         <AppText variant="meta" color="textMuted" numberOfLines={1} style={styles.point}>
           {pointDescription}
         </AppText>
-        {onMove && (
-          <Touchable
-            aria-label={t('location.moveLabel', { point: pointDescription })}
-            onPress={() => onMove()}
-            style={styles.moveButton}
-          >
-            <AppText variant="metaStrong" color="accent">
-              {t('location.move')}
-            </AppText>
-          </Touchable>
-        )}
+        <Touchable
+          aria-label={t('location.moveLabel', { point: pointDescription })}
+          onPress={() => onMove()}
+          style={styles.moveButton}
+        >
+          <AppText variant="metaStrong" color="accent">
+            {t('location.move')}
+          </AppText>
+        </Touchable>
       </View>
       {children}
     </View>

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,12 +41,11 @@ export function PlacementFields({ composer }: { composer: Composer }) {
 
   return (
     <>
-      <LocationSection
-        pointDescription={describePoint()}
-        onMove={isPointFixed ? undefined : () => setIsPickingPoint(true)}
-      >
-        {!business && <LocationModeCards form={form} />}
-      </LocationSection>
+      {!business && (
+        <LocationSection pointDescription={describePoint()} onMove={() => setIsPickingPoint(true)}>
+          <LocationModeCards form={form} />
+        </LocationSection>
+      )}
       {!point && !isLocating && (
         <Notice
           icon={MapPinOff}
@@ -55,6 +55,14 @@ export function PlacementFields({ composer }: { composer: Composer }) {
         />
       )}
       <RowGroup muted>
+        {business && (
+          <ListRow
+            icon={MapPin}
+            label={t('location.title')}
+            description={describePoint()}
+            onPress={isPointFixed ? undefined : () => setIsPickingPoint(true)}
+          />
+        )}
         {publication.canBeAnonymous && (
           <SwitchRow
             icon={EyeOff}

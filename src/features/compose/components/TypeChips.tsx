@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow } from '@/components/ui';
+import { AppText, Chip, ChipRow } from '@/components/ui';
 import { spacing } from '@/core/theme';
 import { POST_TYPE_ICONS } from '@/features/posts';
 
@@ -39,23 +39,29 @@ export function BalloonTypeChips({ form: { values, update } }: { form: DraftForm
 }
 
 export function EventCategoryChips({ form: { values, update } }: { form: DraftForm }) {
-  const { t } = useTranslation('posts');
+  const { t } = useTranslation(['posts', 'compose']);
   return (
-    <ChipRow wrap>
-      {EVENT_CATEGORIES.map((category) => (
-        <Chip
-          key={category}
-          label={t(`types.${category}`)}
-          icon={POST_TYPE_ICONS[category]}
-          iconColor="eventText"
-          selected={category === values.category}
-          onPress={() => update({ category })}
-        />
-      ))}
-    </ChipRow>
+    <View style={styles.field}>
+      <AppText variant="metaStrong" color="textMuted">
+        {t('compose:event.category')}
+      </AppText>
+      <ChipRow wrap>
+        {EVENT_CATEGORIES.map((category) => (
+          <Chip
+            key={category}
+            label={t(`types.${category}`)}
+            icon={POST_TYPE_ICONS[category]}
+            iconColor="eventText"
+            selected={category === values.category}
+            onPress={() => update({ category })}
+          />
+        ))}
+      </ChipRow>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { gap: spacing.xxs },
   edgeToEdge: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
 });

@@ -7,8 +7,10 @@ import type { GeoPoint } from '@/core/geo';
 import { createThemedStyles, iconSizes, radii } from '@/core/theme';
 import type { SurfaceMarkerProps } from '@/platform';
 
-import { BUBBLE_HEIGHT, GLYPH_SIZE } from '../layout/markerMetrics';
+import { BUBBLE_HEIGHT, GLYPH_INSET, GLYPH_SIZE } from '../layout/markerMetrics';
+import type { LabelPlacement } from '../layout/placeMarkers';
 import { MarkerBubble } from './MarkerBubble';
+import { MarkerText } from './MarkerText';
 
 const MAX_SHOWN_COUNT = 999;
 
@@ -16,18 +18,24 @@ interface GroupMarkerProps extends Pick<SurfaceMarkerProps, 'zIndex' | 'onPress'
   point: GeoPoint;
   count: number;
   hasUrgentAlert: boolean;
+  placement: LabelPlacement;
 }
 
 /** Posts that share a point, or that are too close to draw apart. */
-export function GroupMarker({ count, hasUrgentAlert, ...markerProps }: GroupMarkerProps) {
+export function GroupMarker({
+  count,
+  hasUrgentAlert,
+  placement: { label, tail },
+  ...markerProps
+}: GroupMarkerProps) {
   const { t } = useTranslation('map');
   const styles = useStyles();
   return (
     <MarkerBubble
       {...markerProps}
       accessibilityLabel={t('marker.group', { count })}
-      maxWidth={BUBBLE_HEIGHT}
-      tail="center"
+      maxWidth={label?.bubbleWidth ?? BUBBLE_HEIGHT}
+      tail={tail ?? 'center'}
       fill={hasUrgentAlert ? 'alertUrgent' : 'surfaceElevated'}
       isSquare={hasUrgentAlert}
     >
@@ -41,6 +49,14 @@ export function GroupMarker({ count, hasUrgentAlert, ...markerProps }: GroupMark
           {Math.min(count, MAX_SHOWN_COUNT)}
         </AppText>
       </View>
+      {label && (
+        <MarkerText
+          lines={[label.lines.join(' '), t('marker.more', { count: count - 1 })]}
+          color={hasUrgentAlert ? 'onSolid' : 'text'}
+          lastLineColor={hasUrgentAlert ? 'onSolid' : 'textMuted'}
+          isAlert={hasUrgentAlert}
+        />
+      )}
     </MarkerBubble>
   );
 }
@@ -49,6 +65,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: {
     width: GLYPH_SIZE,
     height: GLYPH_SIZE,
+    marginHorizontal: GLYPH_INSET,
     alignItems: 'center',
     justifyContent: 'center',
   },

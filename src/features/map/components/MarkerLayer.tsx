@@ -59,9 +59,9 @@ function listDrawnValues(placement: MarkerPlacement): unknown[] {
   const { lat, lng } = placement.point;
   switch (placement.type) {
     case 'post':
-      return [lat, lng, placement.marker, placement.tail];
+      return [lat, lng, placement.marker, placement.label, placement.tail];
     case 'group':
-      return [lat, lng, placement.count, placement.hasUrgentAlert];
+      return [lat, lng, placement.count, placement.hasUrgentAlert, placement.label, placement.tail];
     case 'heat':
       return [lat, lng, placement.count, placement.diameter];
   }
@@ -80,9 +80,11 @@ const PlacedMarker = memo(
     };
     switch (placement.type) {
       case 'post': {
-        const { marker, tail } = placement;
+        const { marker } = placement;
         const zIndex = marker.kind === 'alert' ? Z_INDEXES.alert : Z_INDEXES.post;
-        return <PostMarker {...sharedProps} marker={marker} labelTail={tail} zIndex={zIndex} />;
+        return (
+          <PostMarker {...sharedProps} marker={marker} placement={placement} zIndex={zIndex} />
+        );
       }
       case 'group': {
         const { count, hasUrgentAlert } = placement;
@@ -92,6 +94,7 @@ const PlacedMarker = memo(
             {...sharedProps}
             count={count}
             hasUrgentAlert={hasUrgentAlert}
+            placement={placement}
             zIndex={zIndex}
           />
         );

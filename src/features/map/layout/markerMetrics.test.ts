@@ -1,8 +1,8 @@
 import { buildMarker } from '@test/builders/map';
 
-import { measureLabel } from './markerMetrics';
+import { measureLabels } from './markerMetrics';
 
-const getLines = (label) => measureLabel(buildMarker({ label })).lines;
+const getLines = (label) => measureLabels(buildMarker({ label }))[0].lines;
 
 it('keeps a short label on one line', () => {
   expect(getLines('Gas leak')).toEqual(['Gas leak']);

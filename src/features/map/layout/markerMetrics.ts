@@ -8,7 +8,10 @@ export const LABEL_GAP = 6;
 export const LABEL_END_PADDING = 12;
 export const TAIL_HEIGHT = 7;
 
-const MAX_LINE_WIDTH = 124;
+const FULL_LINE_WIDTH = 124;
+const COMPACT_LINE_WIDTH = 76;
+/** Fits the second line of a group's label, "+8 more". */
+const MIN_LINE_WIDTH = 52;
 const SINGLE_LINE_WIDTH = 100;
 /** Covers the difference between the estimate and the device's font. */
 const WIDTH_TOLERANCE_RATIO = 1.06;
@@ -51,9 +54,9 @@ function estimateTextWidth(text: string): number {
 }
 
 /** Breaks at the space that best balances the two lines, or inside a word that fills a line. */
-function breakIntoLines(text: string): string[] {
+function breakIntoLines(text: string, maxLineWidth: number): string[] {
   const totalWidth = estimateTextWidth(text);
-  if (totalWidth <= SINGLE_LINE_WIDTH) return [text];
+  if (totalWidth <= Math.min(SINGLE_LINE_WIDTH, maxLineWidth)) return [text];
 
   let [index, width] = [0, 0];
   let bestBreak = { index: 0, imbalance: Infinity };
@@ -61,7 +64,7 @@ function breakIntoLines(text: string): string[] {
     const imbalance = Math.abs(totalWidth - 2 * width);
     if (character === ' ' && imbalance < bestBreak.imbalance) bestBreak = { index, imbalance };
     width += estimateCharacterWidth(character);
-    if (width > MAX_LINE_WIDTH) break;
+    if (width > maxLineWidth) break;
     index += character.length;
   }
   const breakIndex = bestBreak.index || index;
@@ -74,18 +77,29 @@ function getHeadline(label: string): string {
   return (FIRST_SENTENCE_PATTERN.exec(text)?.[0] ?? text).replace(/([^.])\.$/, '$1');
 }
 
-const labelsByMarker = new WeakMap<MapMarker, MarkerLabel>();
-
-export function measureLabel(marker: MapMarker): MarkerLabel {
-  const cachedLabel = labelsByMarker.get(marker);
-  if (cachedLabel) return cachedLabel;
-  const lines = breakIntoLines(getHeadline(marker.label));
-  const lineWidth = Math.min(MAX_LINE_WIDTH, Math.max(...lines.map(estimateTextWidth)));
+function measureLabel(headline: string, maxLineWidth: number): MarkerLabel {
+  const lines = breakIntoLines(headline, maxLineWidth);
+  const lineWidth = Math.min(
+    maxLineWidth,
+    Math.max(MIN_LINE_WIDTH, ...lines.map(estimateTextWidth)),
+  );
   const textWidth = Math.ceil(lineWidth * WIDTH_TOLERANCE_RATIO);
-  const label = {
+  return {
     lines,
     bubbleWidth: GLYPH_INSET + GLYPH_SIZE + LABEL_GAP + textWidth + LABEL_END_PADDING,
   };
-  labelsByMarker.set(marker, label);
-  return label;
+}
+
+const labelsByMarker = new WeakMap<MapMarker, MarkerLabel[]>();
+
+/** Returns the full label of `marker`, then a compact one for a crowded view. */
+export function measureLabels(marker: MapMarker): MarkerLabel[] {
+  const cachedLabels = labelsByMarker.get(marker);
+  if (cachedLabels) return cachedLabels;
+  const headline = getHeadline(marker.label);
+  const labels = [FULL_LINE_WIDTH, COMPACT_LINE_WIDTH].map((maxLineWidth) =>
+    measureLabel(headline, maxLineWidth),
+  );
+  labelsByMarker.set(marker, labels);
+  return labels;
 }

@@ -61,6 +61,24 @@ it('shrinks a marker to its icon between two neighbours', () => {
   expect(placements.find(({ marker }) => marker.id === 'post-0').tail).toBeNull();
 });
 
+it('narrows a label between two distant neighbours', () => {
+  const label = 'Anyone know a good bike repair nearby?';
+  const getWidth = (offsets) =>
+    computePlacements({
+      markers: offsets.map((offset) => buildMarkerAtOffset(offset, { label })),
+    }).find(({ marker }) => marker.id === 'post-0').label.bubbleWidth;
+
+  expect(getWidth([-100, 0, 100])).toBeLessThan(getWidth([0]));
+});
+
+it('labels a small group with its post of the highest priority', () => {
+  const placements = computePlacements({
+    markers: [buildMarkerAtOffset(0), buildAlertMarker({ ...AT_CENTER, label: 'Gas leak' })],
+  });
+
+  expect(placements).toMatchObject([{ type: 'group', label: { lines: ['Gas leak'] } }]);
+});
+
 it('merges markers whose icons would overlap into a count', () => {
   const placements = computePlacements({
     markers: [buildMarkerAtOffset(0), buildMarkerAtOffset(35)],

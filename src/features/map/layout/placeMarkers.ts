@@ -8,7 +8,7 @@ import {
 import type { MapMarker } from '@/services/map';
 
 import { assignSlots, MAX_PLACED_MARKERS, type Slot } from './assignSlots';
-import { listVisibleNodes, PRIORITIES, type MarkerIndex } from './markerIndex';
+import { getMarkerPriority, listVisibleNodes, PRIORITIES, type MarkerIndex } from './markerIndex';
 import {
   buildBubbleBox,
   buildDiscBox,
@@ -17,13 +17,15 @@ import {
   type ScreenPoint,
   type TailPosition,
 } from './screenBoxes';
-import { getHeatSpotDiameter, measureLabel } from './markerMetrics';
+import { getHeatSpotDiameter, measureLabels, type MarkerLabel } from './markerMetrics';
 import { getViewBounds, getViewEdges, type Viewport } from './viewport';
 
 const OFFSCREEN_MARGIN_POINTS = 120;
 /** Placing at the zoom step below the camera's keeps the result stable, and never too tight. */
 const ZOOM_STEPS_PER_LEVEL = 8;
 const OWN_POSITION_DIAMETER = 16;
+/** One post's text says little about a larger group. */
+const MAX_LABELLED_GROUP_COUNT = 9;
 const TAIL_POSITIONS: TailPosition[] = ['center', 'left', 'right'];
 
 interface PlacementBase {
@@ -33,14 +35,21 @@ interface PlacementBase {
   box: Box;
 }
 
+/** A null `label` shows the icon or the count alone. */
+export type LabelPlacement =
+  { label: MarkerLabel; tail: TailPosition } | { label: null; tail: null };
+
+const NO_LABEL: LabelPlacement = { label: null, tail: null };
+
 export type MarkerPlacement = PlacementBase &
   (
-    | {
-        type: 'post';
-        marker: MapMarker;
-        /** Null shows the icon alone. */ tail: TailPosition | null;
-      }
-    | { type: 'group'; count: number; hasUrgentAlert: boolean; listMarkers(): MapMarker[] }
+    | (LabelPlacement & { type: 'post'; marker: MapMarker })
+    | (LabelPlacement & {
+        type: 'group';
+        count: number;
+        hasUrgentAlert: boolean;
+        listMarkers(): MapMarker[];
+      })
     | { type: 'heat'; count: number; diameter: number }
   );
 
@@ -76,20 +85,30 @@ export function placeMarkers(
   const isFree = (slot: Slot, box: Box) =>
     !slots.some((other) => other !== slot && isOverlapping(other.box, box));
 
-  const findLabelTail = (slot: Slot, marker: MapMarker): TailPosition | null => {
-    const { bubbleWidth } = measureLabel(marker);
-    const getBox = (tail: TailPosition) => buildBubbleBox(slot.anchor, bubbleWidth, tail);
+  // The header covers the top padding, and would hide part of a label.
+  const isInsideView = ({ anchor }: Slot, box: Box) => {
+    const [shiftX, shiftY] = [anchor.x * (zoomRatio - 1), anchor.y * (zoomRatio - 1)];
+    return (
+      box.left + shiftX >= edges.left &&
+      box.right + shiftX <= edges.right &&
+      box.top + shiftY >= edges.top + viewport.padding.top
+    );
+  };
+
+  const placeLabel = (slot: Slot, marker: MapMarker): LabelPlacement => {
     const obstacle =
       ownPositionBox && !isOverlapping(ownPositionBox, slot.box) ? ownPositionBox : null;
-    const freeTails = TAIL_POSITIONS.filter(
-      (tail) => isFree(slot, getBox(tail)) && !(obstacle && isOverlapping(obstacle, getBox(tail))),
-    );
-    const zoomShift = slot.anchor.x * (zoomRatio - 1);
-    const isInsideView = (tail: TailPosition) =>
-      getBox(tail).left + zoomShift >= edges.left && getBox(tail).right + zoomShift <= edges.right;
-    const tail = freeTails.find(isInsideView) ?? null;
-    if (tail) slot.box = getBox(tail);
-    return tail;
+    for (const label of measureLabels(marker)) {
+      for (const tail of TAIL_POSITIONS) {
+        const box = buildBubbleBox(slot.anchor, label.bubbleWidth, tail);
+        const isBlocked = !!obstacle && isOverlapping(obstacle, box);
+        if (!isBlocked && isInsideView(slot, box) && isFree(slot, box)) {
+          slot.box = box;
+          return { label, tail };
+        }
+      }
+    }
+    return NO_LABEL;
   };
 
   return slots.map((slot): MarkerPlacement => {
@@ -115,10 +134,14 @@ export function placeMarkers(
     }
     const [marker] = count === 1 ? leadNode.listMarkers() : [];
     if (marker) {
-      const tail = findLabelTail(slot, marker);
-      return { type: 'post', id, point, box: slot.box, marker, tail };
+      const labelPlacement = placeLabel(slot, marker);
+      return { type: 'post', id, point, box: slot.box, marker, ...labelPlacement };
     }
     const listMarkers = () => nodes.flatMap((node) => node.listMarkers());
+    const leadMarker =
+      count <= MAX_LABELLED_GROUP_COUNT &&
+      leadNode.listMarkers().find((member) => getMarkerPriority(member) === leadNode.priority);
+    const labelPlacement = leadMarker ? placeLabel(slot, leadMarker) : NO_LABEL;
     return {
       type: 'group',
       id,
@@ -127,6 +150,7 @@ export function placeMarkers(
       count,
       hasUrgentAlert: leadNode.priority === PRIORITIES.urgent,
       listMarkers,
+      ...labelPlacement,
     };
   });
 }

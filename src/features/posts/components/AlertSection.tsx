@@ -47,11 +47,13 @@ export function AlertSection({ post, alert, isActive }: AlertSectionProps) {
         disabled={!isActive}
         onChange={castVote}
       />
-      <AppText variant="meta" color="textMuted" centered>
-        {alert.lastConfirmedAt
-          ? t('alert.lastConfirmed', { age: formatAge(alert.lastConfirmedAt, now) })
-          : t('alert.notConfirmed')}
-      </AppText>
+      {(isActive || !!alert.lastConfirmedAt) && (
+        <AppText variant="meta" color="textMuted" centered>
+          {alert.lastConfirmedAt
+            ? t('alert.lastConfirmed', { age: formatAge(alert.lastConfirmedAt, now) })
+            : t('alert.notConfirmed')}
+        </AppText>
+      )}
       {isActive && isLostAlert(post.alertType) && alert.viewerVote === 'seen' && (
         <SightingPrompt post={post} />
       )}

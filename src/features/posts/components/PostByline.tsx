@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, Touchable, UserAvatar } from '@/components/ui';
+import { AppText, Icon, IconButton, Touchable, UserAvatar } from '@/components/ui';
 import { iconSizes, MIN_TARGET_SIZE, spacing } from '@/core/theme';
 import { useNow } from '@/core/useNow';
 import { formatAge } from '@/i18n';
 import type { ApiSchemas } from '@/services/types';
 
+import { useAuthorMessage } from '../hooks/useAuthorMessage';
 import { orderPhotos } from '../postText';
 import { PhotoButton } from './PhotoButton';
 import { PostTypeTile } from './PostTypeTile';
@@ -21,6 +23,7 @@ export function PostByline({ post }: { post: ApiSchemas['Post'] }) {
   const { t } = useTranslation('posts');
   const navigation = useNavigation();
   const now = useNow();
+  const authorMessage = useAuthorMessage(post);
   const { business } = post;
   const photos = orderPhotos(post);
   const author = post.anonymous ? null : post.author;
@@ -54,9 +57,18 @@ export function PostByline({ post }: { post: ApiSchemas['Post'] }) {
           <Icon icon={ChevronRight} size={iconSizes.medium} color="textMuted" />
         </Touchable>
       ) : (
-        <View style={styles.author}>
+        <View style={[styles.author, styles.member]}>
           <UserAvatar user={author} size={40} />
           {texts}
+          {authorMessage && (
+            <IconButton
+              icon={MessageCircle}
+              label={t('writeToAuthor', { name: authorMessage.name })}
+              variant="muted"
+              onPress={authorMessage.openThread}
+              style={styles.messageButton}
+            />
+          )}
         </View>
       )}
       {photos.length > 1 && (
@@ -85,6 +97,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  member: { flexGrow: 1 },
+  messageButton: { marginLeft: 'auto' },
   texts: { flexShrink: 1 },
   photos: { flexDirection: 'row', gap: spacing.sm },
 });

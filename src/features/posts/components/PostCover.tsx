@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TOOLBAR_HEIGHT } from '@/components/ui';
 import { radii } from '@/core/theme';
 import type { ApiSchemas } from '@/services/types';
 
@@ -33,7 +34,7 @@ export function PostCover({ post, height, isHidden }: PostCoverProps) {
       ) : (
         <PostLocationMap
           post={post}
-          padding={{ top: insets.top, right: 0, bottom: radii.sheet, left: 0 }}
+          padding={{ top: insets.top + TOOLBAR_HEIGHT / 2, right: 0, bottom: radii.sheet, left: 0 }}
           style={styles.fill}
         />
       )}

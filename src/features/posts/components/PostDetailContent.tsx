@@ -26,6 +26,7 @@ import { EventSection } from './EventSection';
 import { PostByline } from './PostByline';
 import { PostCover } from './PostCover';
 import { PostHeading } from './PostHeading';
+import { PostMapLink } from './PostMapLink';
 import { PostMenu } from './PostMenu';
 import { PostToolbar } from './PostToolbar';
 import { ReplyBar } from './ReplyBar';
@@ -86,6 +87,7 @@ export function PostDetailContent({ post, offlineNotice }: PostDetailContentProp
           {post.alert && <AlertSection post={post} alert={post.alert} isActive={isActive} />}
           {isLostAlert(post.alertType) && <SightingTrail post={post} />}
           {post.event && <EventSection post={post} event={post.event} isActive={isActive} />}
+          {hasPhoto && isOnMap && !isLostAlert(post.alertType) && <PostMapLink post={post} />}
           {status !== 'scheduled' && <ReplyPreview post={post} />}
         </View>
       </ScrollView>
@@ -124,6 +126,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.lg + spacing.xs,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    // The dark map's land has the colour of the surface.
+    borderTopWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   footer: {

@@ -1,8 +1,9 @@
-import type { StyleProp, ViewStyle } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Icon } from '@/components/ui';
 import type { GeoPoint } from '@/core/geo';
-import { useAppTheme } from '@/core/theme';
+import { createThemedStyles, iconSizes, radii, useAppTheme } from '@/core/theme';
 import { MapPreview, type SurfacePadding } from '@/platform';
 import type { ApiSchemas } from '@/services/types';
 
@@ -10,6 +11,7 @@ import { getPostAppearance } from '../postAppearance';
 import { getDisplayPoint } from '../postText';
 
 const APPROXIMATE_AREA_RADIUS_METERS = 300;
+const PIN_SIZE = 34;
 
 interface PostLocationMapProps {
   post: ApiSchemas['Post'];
@@ -22,7 +24,8 @@ interface PostLocationMapProps {
 export function PostLocationMap({ post, trail = [], padding, style }: PostLocationMapProps) {
   const { t } = useTranslation('posts');
   const { colors } = useAppTheme();
-  const { fill } = getPostAppearance(post);
+  const styles = useStyles();
+  const { icon, fill, content } = getPostAppearance(post);
   return (
     <MapPreview
       point={getDisplayPoint(post)}
@@ -30,6 +33,13 @@ export function PostLocationMap({ post, trail = [], padding, style }: PostLocati
       trail={trail}
       padding={padding}
       color={colors[fill === 'accentSurface' ? 'brand' : fill]}
+      marker={
+        <View
+          style={[styles.pin, !!post.alert && styles.alertPin, { backgroundColor: colors[fill] }]}
+        >
+          <Icon icon={icon} size={iconSizes.medium} color={content} />
+        </View>
+      }
       accessibilityLabel={
         trail.length > 0
           ? t('sightings.map', { count: trail.length })
@@ -39,3 +49,17 @@ export function PostLocationMap({ post, trail = [], padding, style }: PostLocati
     />
   );
 }
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  pin: {
+    width: PIN_SIZE,
+    height: PIN_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    borderWidth: 2,
+    borderColor: colors.onSolid,
+    boxShadow: shadows.marker,
+  },
+  alertPin: { borderRadius: radii.tag },
+}));

@@ -1,18 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import MapIcon from 'lucide-react-native/icons/map';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/ui';
-import { useOpenDirectThread } from '@/features/chat';
 import { ReportSheet } from '@/features/moderation';
 import type { ReportTarget } from '@/services/moderation';
 import type { ApiSchemas } from '@/services/types';
 
+import { useAuthorMessage } from '../hooks/useAuthorMessage';
 import { useOwnerActions } from '../hooks/useOwnerActions';
 import { useReaderActions } from '../hooks/useReaderActions';
-import { getDisplayPoint } from '../postText';
+import { useShowOnMap } from '../hooks/useShowOnMap';
 
 interface PostMenuProps {
   post: ApiSchemas['Post'];
@@ -24,19 +23,12 @@ interface PostMenuProps {
 
 export function PostMenu({ post, isOnMap, visible, onDuplicate, onClose }: PostMenuProps) {
   const { t } = useTranslation('posts');
-  const navigation = useNavigation();
-  const openDirectThread = useOpenDirectThread();
+  const showOnMap = useShowOnMap(post);
+  const authorMessage = useAuthorMessage(post);
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
   const ownerActions = useOwnerActions(post, onDuplicate);
   const readerActions = useReaderActions(post, setReportTarget);
-  const recipient = post.isOwner || post.business ? null : post.author;
 
-  const showOnMap = () =>
-    navigation.navigate(
-      'Tabs',
-      { screen: 'Map', params: { focusPoint: getDisplayPoint(post) } },
-      { pop: true },
-    );
   return (
     <>
       <ActionSheet
@@ -45,12 +37,11 @@ export function PostMenu({ post, isOnMap, visible, onDuplicate, onClose }: PostM
         onClose={onClose}
         actions={[
           isOnMap && { label: t('menu.showOnMap'), icon: MapIcon, onPress: showOnMap },
-          !!recipient &&
-            !!openDirectThread && {
-              label: t('messageAuthor', { name: recipient.displayName }),
-              icon: MessageCircle,
-              onPress: () => openDirectThread(recipient.id),
-            },
+          !!authorMessage && {
+            label: t('messageAuthor', { name: authorMessage.name }),
+            icon: MessageCircle,
+            onPress: authorMessage.openThread,
+          },
           ...(post.isOwner ? ownerActions : readerActions),
         ]}
       />

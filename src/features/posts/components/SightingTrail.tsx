@@ -87,7 +87,7 @@ export function SightingTrail({ post }: { post: ApiSchemas['Post'] }) {
         <ListRow
           icon={Footprints}
           label={t('sightings.list', { count: sightings.length })}
-          value={t('sightings.latest', { age: formatAge(latestSighting.createdAt, now) })}
+          description={t('sightings.latest', { age: formatAge(latestSighting.createdAt, now) })}
           onPress={() => setIsListOpen(true)}
         />
       </RowGroup>
