@@ -2,16 +2,13 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Icon, Screen } from '@/components/ui';
 import { spacing } from '@/core/theme';
 
 import { usePositionReader } from '../hooks/usePositionReader';
 import { NeighbourhoodIllustration } from './NeighbourhoodIllustration';
-
-/** On a shorter window, the illustration would push the assurances under the buttons. */
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 640;
 
 const ASSURANCES = [
   { icon: ShieldCheck, textKey: 'introduction.foregroundOnly' },
@@ -22,12 +19,11 @@ const ASSURANCES = [
 export function LocationIntroduction({ onSkip }: { onSkip: () => void }) {
   const { t } = useTranslation('location');
   const readPosition = usePositionReader();
-  const { height, fontScale } = useWindowDimensions();
 
   return (
     <Screen>
       <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-        {height / fontScale >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <NeighbourhoodIllustration />}
+        <NeighbourhoodIllustration />
         <AppText variant="largeTitle" role="heading" maxFontSizeMultiplier={1.4}>
           {t('introduction.title')}
         </AppText>
@@ -50,7 +46,7 @@ export function LocationIntroduction({ onSkip }: { onSkip: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   assurance: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   assuranceText: { flex: 1 },
   actions: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
