@@ -6,7 +6,7 @@ import { buildEventDetails, createPost } from '../support/posts';
 const position = { lat: 48.12, lng: 11.42 };
 const LONG_NAME = 'Maximiliane von Hohenberg-Lichtenstein';
 const LONG_TEXT =
-  'Nachbarschaftshilfevereinsmitgliederversammlung moved to the hall behind the old tram depot. '.repeat(
+  'Everything has moved to the hall behind the old tram depot, see example.org/neighbourhood/programme. '.repeat(
     4,
   );
 

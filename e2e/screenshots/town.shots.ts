@@ -10,7 +10,7 @@ async function openTownPost(openApp, name: RegExp) {
 async function scrollToConversation(page) {
   await page
     .getByRole('heading', { name: 'Conversation' })
-    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+    .evaluate((heading) => heading.scrollIntoView());
 }
 
 test('town lost dog', async ({ openApp }) => {

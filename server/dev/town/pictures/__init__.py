@@ -38,8 +38,8 @@ _SCENES = {
 def render_picture(name: str) -> bytes:
     draw_scene, _ = _SCENES[name]
     canvas = draw_scene()
-    canvas.draw_box(SCENE_WIDTH - 48, SCENE_HEIGHT - 20, 42, 14, "#00000055", radius=7)
-    canvas.draw_text(SCENE_WIDTH - 27, SCENE_HEIGHT - 13, "Sample", "#ffffff", size=8)
+    canvas.draw_box(SCENE_WIDTH // 2 - 21, SCENE_HEIGHT - 20, 42, 14, "#00000055", radius=7)
+    canvas.draw_text(SCENE_WIDTH // 2, SCENE_HEIGHT - 13, "Sample", "#ffffff", size=8)
     return encode_jpeg(canvas.render())
 
 

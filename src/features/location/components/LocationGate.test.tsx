@@ -152,6 +152,16 @@ describe('granted', () => {
     expect(screen.getByRole('progressbar', { name: 'Finding where you are…' })).toBeOnTheScreen();
   });
 
+  it('offers the area chooser while the position is pending', async () => {
+    await renderGate(({ location }) =>
+      location.readPosition.mockReturnValue(new Promise(() => {})),
+    );
+
+    await pressButton('Choose an area yourself');
+
+    expect(screen.getByRole('heading', { name: 'Choose your area' })).toBeOnTheScreen();
+  });
+
   it('reads no position while the app is in the background', async () => {
     const { adapters } = await renderGate();
     await findCenter(DEVICE_POSITION);

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { AppText, Screen, TabHeader } from '@/components/ui';
+import { AppText, Button, Screen, TabHeader } from '@/components/ui';
 import type { GeoPoint } from '@/core/geo';
 import { spacing, useAppTheme } from '@/core/theme';
 import { AccountButton } from '@/features/auth';
@@ -20,18 +20,18 @@ interface LocationGateProps {
 /** Renders `children` once the viewer has an area, and until then a screen that obtains one. */
 export function LocationGate({ children }: LocationGateProps) {
   const { center, status } = useViewerArea();
-  const [hasSkippedIntroduction, setHasSkippedIntroduction] = useState(false);
+  const [hasSkippedPosition, setHasSkippedPosition] = useState(false);
   useForegroundPosition();
 
   if (center) return typeof children === 'function' ? children(center) : children;
-  if (status === 'locating') return <LocatingView />;
-  if (status === 'unasked' && !hasSkippedIntroduction) {
-    return <LocationIntroduction onSkip={() => setHasSkippedIntroduction(true)} />;
-  }
+  if (hasSkippedPosition) return <AreaChooser />;
+  const skipPosition = () => setHasSkippedPosition(true);
+  if (status === 'locating') return <LocatingView onSkip={skipPosition} />;
+  if (status === 'unasked') return <LocationIntroduction onSkip={skipPosition} />;
   return <AreaChooser />;
 }
 
-function LocatingView() {
+function LocatingView({ onSkip }: { onSkip: () => void }) {
   const { t } = useTranslation('location');
   const { colors } = useAppTheme();
   return (
@@ -44,6 +44,9 @@ function LocatingView() {
       >
         <ActivityIndicator size="large" color={colors.accent} aria-hidden />
         <AppText color="textMuted">{t('options.locating')}</AppText>
+      </View>
+      <View style={styles.actions}>
+        <Button label={t('options.search')} variant="ghost" compact onPress={onSkip} />
       </View>
     </Screen>
   );
@@ -66,5 +69,6 @@ function AreaChooser() {
 }
 
 const styles = StyleSheet.create({
+  actions: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   progress: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
 });

@@ -70,7 +70,7 @@ export function PostDetailContent({ post, offlineNotice }: PostDetailContentProp
         {hasPhoto && (
           <LinearGradient
             colors={[colors.scrim, colors.transparent]}
-            style={[styles.statusBarScrim, { height: insets.top + TOOLBAR_HEIGHT }]}
+            style={[styles.statusBarScrim, { height: insets.top + spacing.xl }]}
           />
         )}
         <View style={[styles.body, !isOnMap && { paddingBottom: insets.bottom + spacing.xl }]}>
@@ -91,7 +91,12 @@ export function PostDetailContent({ post, offlineNotice }: PostDetailContentProp
           {status !== 'scheduled' && <ReplyPreview post={post} />}
         </View>
       </ScrollView>
-      <PostToolbar post={post} isOpaque={!isCoverOnScreen} onOpenMenu={() => setIsMenuOpen(true)} />
+      <PostToolbar
+        post={post}
+        isOnMap={isOnMap}
+        isOpaque={!isCoverOnScreen}
+        onOpenMenu={() => setIsMenuOpen(true)}
+      />
       {(isOnMap || duplication.undo) && (
         <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}>
           {duplication.undo && (

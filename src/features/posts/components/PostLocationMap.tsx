@@ -12,6 +12,7 @@ import { getDisplayPoint } from '../postText';
 
 const APPROXIMATE_AREA_RADIUS_METERS = 300;
 const PIN_SIZE = 34;
+const BALLOON_COLORS = { fill: 'brand', content: 'onSolid' } as const;
 
 interface PostLocationMapProps {
   post: ApiSchemas['Post'];
@@ -25,19 +26,21 @@ export function PostLocationMap({ post, trail = [], padding, style }: PostLocati
   const { t } = useTranslation('posts');
   const { colors } = useAppTheme();
   const styles = useStyles();
-  const { icon, fill, content } = getPostAppearance(post);
+  const appearance = getPostAppearance(post);
+  // A balloon's tint is too pale against the map.
+  const { fill, content } = appearance.fill === 'accentSurface' ? BALLOON_COLORS : appearance;
   return (
     <MapPreview
       point={getDisplayPoint(post)}
       radiusMeters={post.locMode === 'approx' ? APPROXIMATE_AREA_RADIUS_METERS : undefined}
       trail={trail}
       padding={padding}
-      color={colors[fill === 'accentSurface' ? 'brand' : fill]}
+      color={colors[fill]}
       marker={
         <View
           style={[styles.pin, !!post.alert && styles.alertPin, { backgroundColor: colors[fill] }]}
         >
-          <Icon icon={icon} size={iconSizes.medium} color={content} />
+          <Icon icon={appearance.icon} size={iconSizes.medium} color={content} />
         </View>
       }
       accessibilityLabel={

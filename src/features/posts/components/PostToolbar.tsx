@@ -9,35 +9,39 @@ import { setPostHeart } from '@/services/posts';
 import type { ApiSchemas } from '@/services/types';
 
 import { usePostReaction } from '../hooks/usePostReaction';
+import { getPostAppearance } from '../postAppearance';
 import { applyHeart } from '../reactions';
 
 interface PostToolbarProps {
   post: ApiSchemas['Post'];
+  isOnMap: boolean;
   isOpaque: boolean;
   onOpenMenu: () => void;
 }
 
-export function PostToolbar({ post, isOpaque, onOpenMenu }: PostToolbarProps) {
+export function PostToolbar({ post, isOnMap, isOpaque, onOpenMenu }: PostToolbarProps) {
   const { t } = useTranslation('posts');
   const styles = useStyles();
   const changeHeart = usePostReaction(post, setPostHeart, applyHeart);
 
   return (
-    <FloatingToolbar isOpaque={isOpaque}>
-      <Touchable
-        role="checkbox"
-        aria-label={t('heart.label', { count: post.heartsCount })}
-        aria-checked={post.hasHeart}
-        onPress={() => changeHeart(!post.hasHeart)}
-        style={styles.heart}
-      >
-        <Icon icon={Heart} color={post.hasHeart ? 'heart' : 'text'} filled={post.hasHeart} />
-        {post.heartsCount > 0 && (
-          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.3}>
-            {formatNumber(post.heartsCount)}
-          </AppText>
-        )}
-      </Touchable>
+    <FloatingToolbar isOpaque={isOpaque} title={getPostAppearance(post).label}>
+      {isOnMap && (
+        <Touchable
+          role="checkbox"
+          aria-label={t('heart.label', { count: post.heartsCount })}
+          aria-checked={post.hasHeart}
+          onPress={() => changeHeart(!post.hasHeart)}
+          style={styles.heart}
+        >
+          <Icon icon={Heart} color={post.hasHeart ? 'heart' : 'text'} filled={post.hasHeart} />
+          {post.heartsCount > 0 && (
+            <AppText variant="bodyStrong" maxFontSizeMultiplier={1.3}>
+              {formatNumber(post.heartsCount)}
+            </AppText>
+          )}
+        </Touchable>
+      )}
       <IconButton icon={Ellipsis} label={t('menu.open')} variant="elevated" onPress={onOpenMenu} />
     </FloatingToolbar>
   );
