@@ -61,14 +61,14 @@ it('shrinks a marker to its icon between two neighbours', () => {
   expect(placements.find(({ marker }) => marker.id === 'post-0').tail).toBeNull();
 });
 
-it('narrows a label between two distant neighbours', () => {
+it('narrows a label between a neighbour and the edge of the view', () => {
   const label = 'Anyone know a good bike repair nearby?';
   const getWidth = (offsets) =>
     computePlacements({
       markers: offsets.map((offset) => buildMarkerAtOffset(offset, { label })),
-    }).find(({ marker }) => marker.id === 'post-0').label.bubbleWidth;
+    }).find(({ marker }) => marker.id === 'post--100').label.bubbleWidth;
 
-  expect(getWidth([-100, 0, 100])).toBeLessThan(getWidth([0]));
+  expect(getWidth([-100, 0])).toBeLessThan(getWidth([-100]));
 });
 
 it('labels a small group with its post of the highest priority', () => {
