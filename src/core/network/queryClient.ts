@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { useSessionStore } from '../session';
 import { hasErrorCode } from './RequestError';
+import { shareUnchangedData } from './structuralSharing';
 
 const STALE_TIME_MS = 15_000;
 const UNUSED_QUERY_LIFETIME_MS = 30 * 60_000;
@@ -11,6 +12,7 @@ export const queryClient = new QueryClient({
     queries: {
       staleTime: STALE_TIME_MS,
       gcTime: UNUSED_QUERY_LIFETIME_MS,
+      structuralSharing: shareUnchangedData,
       // A timeout is not retried, so that the user sees Retry after 10 s.
       retry: (failureCount, error) =>
         failureCount < 1 && hasErrorCode(error, 'network_unreachable'),

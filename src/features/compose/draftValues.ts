@@ -11,6 +11,10 @@ import { BALLOON_LIFETIME_HOURS } from './postLimits';
 
 type Post = ApiSchemas['Post'];
 
+export type TypedField = 'text' | 'title' | 'cost';
+/** The values that no keystroke changes. */
+export type DraftChoices = Omit<DraftValues, TypedField>;
+
 const DEFAULT_EVENT_START_HOUR = 18;
 const DEFAULT_EVENT_DURATION_HOURS = 2;
 
@@ -85,10 +89,15 @@ export function hasOwnText({ text, alertType }: DraftValues): boolean {
   return text.trim() !== '' && text !== getAlertPrefill(alertType);
 }
 
+export function getDraftChoices(values: DraftValues): DraftChoices {
+  const { text: _text, title: _title, cost: _cost, ...choices } = values;
+  return choices;
+}
+
 export function hasDraftContent(values: DraftValues): boolean {
   return values.text.trim() !== '' || values.title.trim() !== '' || values.photos.length > 0;
 }
 
-export function getCoverPhoto({ photos, coverPhotoId }: DraftValues): DraftPhoto | undefined {
+export function getCoverPhoto({ photos, coverPhotoId }: DraftChoices): DraftPhoto | undefined {
   return photos.find((photo) => photo.id === coverPhotoId) ?? photos[0];
 }

@@ -4,6 +4,8 @@ import type { GeoPoint } from '@/core/geo';
 import type { DraftValues } from '@/services/drafts';
 import type { ApiSchemas } from '@/services/types';
 
+import type { DraftChoices } from './draftValues';
+
 type Business = ApiSchemas['Business'];
 
 /** What a draft would publish. Both the request and "What others will see" are built from it. */
@@ -19,7 +21,7 @@ export interface Publication {
 
 /** A draft keeps choices that do not apply to its current kind or author. This drops them. */
 export function resolvePublication(
-  values: DraftValues,
+  values: DraftChoices,
   owner: { business: Business | null; isPro: boolean },
 ): Publication {
   const business = values.asBusiness && values.kind !== 'alert' ? owner.business : null;

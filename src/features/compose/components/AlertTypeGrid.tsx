@@ -28,14 +28,20 @@ const URGENT_COLORS = { icon: 'danger', selected: 'onSolid' } as const;
 const CAUTION_COLORS = { icon: 'warning', selected: 'onBright' } as const;
 
 /** Choosing a type also fills in the text, so an alert can be published without typing. */
-export function AlertTypeGrid({ form: { values, update, getError } }: { form: DraftForm }) {
+export function AlertTypeGrid({
+  form: { values, getValues, update, getError },
+}: {
+  form: DraftForm;
+}) {
   const { t } = useTranslation(['compose', 'posts']);
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { toast } = useAdapters();
 
   const selectType = (alertType: AlertType) => {
-    update({ alertType, text: hasOwnText(values) ? values.text : getAlertPrefill(alertType) });
+    update(
+      hasOwnText(getValues()) ? { alertType } : { alertType, text: getAlertPrefill(alertType) },
+    );
     if (isUrgentAlert(alertType)) {
       toast.show({
         tone: 'warning',

@@ -83,7 +83,7 @@ export function BusinessFields({
       </RowGroup>
       <IdeasSheet
         visible={openSheet === 'ideas'}
-        draft={values.text}
+        draft={form.getValues('text')}
         onSelect={(text) => update({ text })}
         onClose={closeSheet}
       />

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, ScreenBody } from '@/components/ui';
 import { useOwnBusiness } from '@/features/business';
 
-import { hasDraftContent } from '../draftValues';
 import type { Composer } from '../hooks/useComposer';
 import { AlertTypeGrid } from './AlertTypeGrid';
 import { BusinessFields } from './BusinessFields';
@@ -23,7 +22,7 @@ export function ComposeForm({ composer }: { composer: Composer }) {
   const { business, query: businessQuery } = useOwnBusiness();
   const { form, photoEditor, publisher, publication, isBusy } = composer;
   const isAlert = form.values.kind === 'alert';
-  const hasContent = hasDraftContent(form.values);
+  const { hasContent } = form;
   const offersBusiness = !isAlert && businessQuery.data === null;
 
   const footer = (

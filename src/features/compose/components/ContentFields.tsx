@@ -1,4 +1,5 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
@@ -26,7 +27,12 @@ export function ContentFields({
   isBusinessPost,
 }: ContentFieldsProps) {
   const { t } = useTranslation('compose');
-  const { kind, text } = form.values;
+  const { kind } = form.values;
+  const hasContactDetails = useWatch({
+    control: form.control,
+    name: 'text',
+    compute: containsContactDetails,
+  });
   return (
     <>
       {kind === 'balloon' && <BalloonTypeChips form={form} />}
@@ -35,7 +41,7 @@ export function ContentFields({
       ) : (
         <PostTextInput form={form} />
       )}
-      {isAnonymous && containsContactDetails(text) && (
+      {isAnonymous && hasContactDetails && (
         <Notice icon={ShieldAlert} tone="warning" message={t('anonymous.contactWarning')} />
       )}
       <PhotoStrip form={form} editor={photoEditor} />

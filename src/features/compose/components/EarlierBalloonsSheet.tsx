@@ -9,7 +9,6 @@ import { getPostAppearance } from '@/features/posts';
 import { formatDayAndTime } from '@/i18n';
 import { myPostsQuery } from '@/services/posts';
 
-import { hasDraftContent } from '../draftValues';
 import { useBalloonCopy } from '../hooks/useBalloonCopy';
 import type { DraftForm } from '../hooks/useDraftForm';
 
@@ -29,9 +28,7 @@ export function EarlierBalloonsSheet({ form, onClose }: { form: DraftForm; onClo
     if (balloons.length === 0) return <AppText color="textMuted">{t('earlier.empty')}</AppText>;
     return (
       <>
-        {hasDraftContent(form.values) && (
-          <AppText color="textMuted">{t('earlier.replaces')}</AppText>
-        )}
+        {form.hasContent && <AppText color="textMuted">{t('earlier.replaces')}</AppText>}
         <RowGroup muted>
           {balloons.map((post) => (
             <ListRow

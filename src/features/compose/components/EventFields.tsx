@@ -2,12 +2,13 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 
-import { RowGroup, SwitchRow, TextField } from '@/components/ui';
+import { RowGroup, SwitchRow } from '@/components/ui';
 import { formatDate } from '@/i18n';
 
 import type { DraftForm } from '../hooks/useDraftForm';
 import { MAX_TEXT_CODE_POINTS } from '../postLimits';
 import { DateTimeRow } from './DateTimeRow';
+import { DraftTextField } from './DraftTextField';
 import { EventCategoryChips } from './TypeChips';
 
 export function EventFields({ form, canRepeat }: { form: DraftForm; canRepeat: boolean }) {
@@ -21,22 +22,20 @@ export function EventFields({ form, canRepeat }: { form: DraftForm; canRepeat: b
 
   return (
     <>
-      <TextField
+      <DraftTextField
         label={t('event.title')}
         placeholder={t('event.titlePlaceholder')}
-        value={values.title}
-        onChangeText={(title) => update({ title })}
-        error={getError('title')}
+        form={form}
+        name="title"
       />
       <EventCategoryChips form={form} />
-      <TextField
+      <DraftTextField
         multiline
         label={t('event.description')}
         placeholder={t('event.descriptionPlaceholder')}
         maxCodePoints={MAX_TEXT_CODE_POINTS}
-        value={values.text}
-        onChangeText={(text) => update({ text })}
-        error={getError('text')}
+        form={form}
+        name="text"
       />
       <RowGroup muted>
         <DateTimeRow
@@ -63,13 +62,12 @@ export function EventFields({ form, canRepeat }: { form: DraftForm; canRepeat: b
           />
         )}
       </RowGroup>
-      <TextField
+      <DraftTextField
         icon={Ticket}
         label={t('event.cost')}
         placeholder={t('event.costPlaceholder')}
-        value={values.cost}
-        onChangeText={(cost) => update({ cost })}
-        error={getError('cost')}
+        form={form}
+        name="cost"
       />
     </>
   );

@@ -14,7 +14,7 @@ const KINDS = [
   { value: 'event', icon: Calendar },
 ] as const;
 
-export function KindSelector({ form: { values, update } }: { form: DraftForm }) {
+export function KindSelector({ form: { values, getValues, update } }: { form: DraftForm }) {
   const { t } = useTranslation('compose');
   return (
     <SegmentedControl
@@ -23,7 +23,7 @@ export function KindSelector({ form: { values, update } }: { form: DraftForm }) 
       value={values.kind}
       onChange={(kind) => {
         if (kind === values.kind) return;
-        update(hasOwnText(values) ? { kind } : { kind, text: '', alertType: null });
+        update(hasOwnText(getValues()) ? { kind } : { kind, text: '', alertType: null });
       }}
     />
   );

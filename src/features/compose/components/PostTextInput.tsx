@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -9,11 +10,13 @@ import type { DraftForm } from '../hooks/useDraftForm';
 import { MAX_TEXT_CODE_POINTS } from '../postLimits';
 
 /** The text of a balloon or an alert. It has no maxLength, which would cut pasted text short. */
-export function PostTextInput({ form: { values, update, getError } }: { form: DraftForm }) {
+export function PostTextInput({ form }: { form: DraftForm }) {
+  const { control, values, update, getError } = form;
   const { t } = useTranslation('compose');
   const styles = useStyles();
   const { colors } = useAppTheme();
-  const codePointCount = countCodePoints(values.text);
+  const text = useWatch({ control, name: 'text' });
+  const codePointCount = countCodePoints(text);
   return (
     <View>
       <TextInput
@@ -26,8 +29,8 @@ export function PostTextInput({ form: { values, update, getError } }: { form: Dr
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.brand}
         maxFontSizeMultiplier={2}
-        value={values.text}
-        onChangeText={(text) => update({ text })}
+        value={text}
+        onChangeText={(newText) => update({ text: newText })}
         style={styles.input}
       />
       <View style={styles.footer}>

@@ -6,8 +6,8 @@ import { radii, spacing } from '@/core/theme';
 import { useViewer } from '@/features/auth';
 import { formatDayAndTime } from '@/i18n';
 import { MapPreview } from '@/platform';
-import type { DraftValues } from '@/services/drafts';
 
+import type { DraftChoices } from '../draftValues';
 import {
   ALERT_LIFETIME_HOURS,
   APPROXIMATE_RADIUS_METERS,
@@ -16,7 +16,7 @@ import {
 import type { Publication } from '../postRequests';
 
 interface PublicationPreviewProps {
-  values: DraftValues;
+  values: DraftChoices;
   publication: Publication;
   circleName: string | null;
 }

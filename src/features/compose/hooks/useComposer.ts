@@ -11,7 +11,6 @@ import { discardDraft, type DraftValues } from '@/services/drafts';
 
 import { buildCreateRequest, resolvePublication } from '../postRequests';
 import { useDevicePoint } from './useDevicePoint';
-import { useDraftAutosave } from './useDraftAutosave';
 import { useDraftForm } from './useDraftForm';
 import { useDraftPublisher } from './useDraftPublisher';
 import { usePhotoEditor } from './usePhotoEditor';
@@ -30,7 +29,6 @@ export function useComposer(draftId: string, initialValues: DraftValues) {
   const [isDiscarded, setIsDiscarded] = useState(false);
   const [isPickingPoint, setIsPickingPoint] = useState(false);
   const isAutosavePaused = isDiscarded || publisher.isPublishing;
-  const saveStatus = useDraftAutosave(draftId, form.values, isAutosavePaused);
   const publication = resolvePublication(form.values, owner);
 
   const publishValidDraft = async () => {
@@ -73,7 +71,7 @@ export function useComposer(draftId: string, initialValues: DraftValues) {
     photoEditor,
     publisher,
     publication,
-    saveStatus,
+    isAutosavePaused,
     isLocating,
     hasSavedPoint: initialValues.point !== null,
     isBusy: form.isSubmitting || publisher.isPublishing,

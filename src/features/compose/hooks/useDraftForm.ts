@@ -7,11 +7,17 @@ import { describeErrorCode } from '@/i18n';
 import type { DraftValues } from '@/services/drafts';
 
 import { draftSchema } from '../draftSchema';
+import { getDraftChoices, hasDraftContent, type DraftChoices } from '../draftValues';
 
 type FieldName = keyof DraftValues;
 
-export interface DraftForm extends Pick<UseFormReturn<DraftValues>, 'handleSubmit' | 'getValues'> {
-  values: DraftValues;
+export interface DraftForm extends Pick<
+  UseFormReturn<DraftValues>,
+  'control' | 'handleSubmit' | 'getValues'
+> {
+  /** A text field watches its own value through `control`, so a keystroke re-renders only it. */
+  values: DraftChoices;
+  hasContent: boolean;
   isDirty: boolean;
   isSubmitting: boolean;
   hasErrors: boolean;
@@ -38,7 +44,8 @@ export function useDraftForm(initialValues: DraftValues): DraftForm {
     resolver: zodResolver(draftSchema),
   });
   const { errors, isDirty, isSubmitted, isSubmitting } = formState;
-  const values = useWatch({ control }) as DraftValues;
+  const values = useWatch({ control, compute: getDraftChoices });
+  const hasContent = useWatch({ control, compute: hasDraftContent });
 
   const update = useCallback(
     (changes: Partial<DraftValues>) => {
@@ -60,7 +67,9 @@ export function useDraftForm(initialValues: DraftValues): DraftForm {
   };
 
   return {
+    control,
     values,
+    hasContent,
     isDirty,
     isSubmitting,
     hasErrors: Object.keys(errors).length > 0,

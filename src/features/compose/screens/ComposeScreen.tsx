@@ -2,16 +2,15 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { AppText, ListSkeleton, Screen, ScreenHeader } from '@/components/ui';
+import { ListSkeleton, Screen, ScreenHeader } from '@/components/ui';
 import type { StackRoutes } from '@/core/routes';
 import { useSessionUserId } from '@/core/session';
-import { spacing } from '@/core/theme';
 import { GuestPrompt, useViewer, useViewerQuery } from '@/features/auth';
 import { findDraft, useAreDraftsRestored } from '@/services/drafts';
 
 import { ComposeForm } from '../components/ComposeForm';
+import { DraftSaveLabel } from '../components/DraftSaveLabel';
 import { InterruptedPublication } from '../components/InterruptedPublication';
 import { createDraftValues } from '../draftValues';
 import { useComposer } from '../hooks/useComposer';
@@ -43,7 +42,6 @@ export function ComposeScreen({ route: { params } }: StaticScreenProps<StackRout
 }
 
 function DraftEditor({ draftId, kind = 'balloon', circleId, asBusiness = false }: ComposeParams) {
-  const { t } = useTranslation('compose');
   const viewer = useViewer();
   const [draft] = useState(
     () =>
@@ -60,20 +58,8 @@ function DraftEditor({ draftId, kind = 'balloon', circleId, asBusiness = false }
   );
   const composer = useComposer(draft.id, draft.values);
   const { interruptedDraft } = composer.publisher;
-  const hasSaveFailed = composer.saveStatus === 'failed';
-
-  const saveLabel = composer.saveStatus !== 'empty' && (
-    <AppText
-      variant="meta"
-      color={hasSaveFailed ? 'danger' : 'textMuted'}
-      maxFontSizeMultiplier={1.3}
-      style={styles.saveLabel}
-    >
-      {t(hasSaveFailed ? 'notSaved' : 'saved')}
-    </AppText>
-  );
   return (
-    <ComposeLayout trailing={saveLabel}>
+    <ComposeLayout trailing={<DraftSaveLabel composer={composer} />}>
       {interruptedDraft ? (
         <InterruptedPublication composer={composer} draft={interruptedDraft} />
       ) : (
@@ -92,5 +78,3 @@ function ComposeLayout({ trailing, children }: { trailing?: ReactNode; children:
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ saveLabel: { paddingEnd: spacing.md } });

@@ -50,3 +50,23 @@ it('renders only the marker that a refetch adds', () => {
 
   expect(Marker.mock.calls.map(([props]) => props.accessibilityLabel)).toEqual(['Question: Hello']);
 });
+
+it('mounts fewer than 100 markers for 5,000 posts that fill the view', () => {
+  const { Marker, updateLayer } = renderLayer();
+  Marker.mockClear();
+
+  updateLayer({
+    heatSpots: [],
+    markers: Array.from({ length: 5000 }, (_, index) =>
+      buildMarker({
+        id: `post-${index}`,
+        isOwner: true,
+        displayLat: DEVICE_POSITION.lat + (Math.floor(index / 50) - 50) * 0.0003,
+        displayLng: DEVICE_POSITION.lng + ((index % 50) - 25) * 0.0006,
+      }),
+    ),
+  });
+
+  expect(Marker.mock.calls.length).toBeGreaterThan(50);
+  expect(Marker.mock.calls.length).toBeLessThan(100);
+});
