@@ -12,5 +12,8 @@ message_reported = Signal()
 # Argument: messages, a queryset. They are being hidden or deleted, and their rows still exist.
 messages_removing = Signal()
 
+# Argument: messages, a queryset. Sent after messages_removing, when their threads remain.
+messages_deleting = Signal()
+
 # Arguments: thread_id, user.
 thread_read = Signal()

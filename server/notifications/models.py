@@ -46,7 +46,9 @@ class Notification(models.Model):
     post = models.ForeignKey(Post, models.CASCADE, null=True, related_name="+")
     # A thread has one entry for each recipient, which points to its newest message.
     thread = models.ForeignKey(Thread, models.CASCADE, null=True, related_name="+", db_index=False)
-    message = models.ForeignKey(Message, models.CASCADE, null=True, related_name="+")
+    # With CASCADE, Django would load a thread's messages and delete them 100 at a time. The entry
+    # is deleted with its thread, or on `messages_deleting`.
+    message = models.ForeignKey(Message, models.DO_NOTHING, null=True, related_name="+")
     # The sequence number of the oldest message that an unread thread entry stands for.
     first_unread_sequence = models.PositiveIntegerField(null=True)
     # The moderator's explanation.

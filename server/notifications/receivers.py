@@ -8,7 +8,7 @@ from accounts.models import User
 from accounts.signals import account_deleting
 from chat.models import Message
 from chat.selectors.audience import Audience, get_circle_member_ids
-from chat.signals import message_stored, messages_removing, thread_read
+from chat.signals import message_stored, messages_deleting, messages_removing, thread_read
 from notifications.models import Notification, NotificationAction, NotificationType
 from notifications.services import (
     create_notifications,
@@ -29,6 +29,11 @@ def handle_message_stored(message: Message, audience: Audience, **kwargs: Any) -
 @receiver(messages_removing)
 def handle_messages_removing(messages: QuerySet[Message], **kwargs: Any) -> None:
     detach_unread_entries(messages=messages)
+
+
+@receiver(messages_deleting)
+def handle_messages_deleting(messages: QuerySet[Message], **kwargs: Any) -> None:
+    Notification.objects.filter(message__in=messages).delete()
 
 
 @receiver(thread_read)
@@ -85,5 +90,5 @@ def handle_post_deleted(post: Post, **kwargs: Any) -> None:
 
 @receiver(account_deleting)
 def handle_account_deleting(user: User, **kwargs: Any) -> None:
-    # Other users' entries about this user's posts and messages cascade with those rows.
+    # Other users' entries about this user's posts and threads cascade with those rows.
     Notification.objects.filter(recipient=user).delete()

@@ -8,7 +8,8 @@ from accounts.signals import account_deleting
 from businesses.signals import business_visibility_changed
 from circles.models import Circle
 from circles.signals import circle_deleting
-from posts.services.announcements import announce_business_posts
+from posts.models import Post
+from posts.services.announcements import announce_changes
 from posts.services.deletion import delete_author_posts, delete_circle_posts
 from posts.services.reaction_removal import remove_user_reactions
 
@@ -26,4 +27,4 @@ def erase_circle_content(circle: Circle, **kwargs: Any) -> None:
 
 @receiver(business_visibility_changed)
 def announce_business_visibility(business_id: UUID, **kwargs: Any) -> None:
-    announce_business_posts(business_id)
+    announce_changes(Post.objects.filter(business_id=business_id))

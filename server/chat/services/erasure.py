@@ -2,7 +2,7 @@ from django.db.models import Count, F, OuterRef, Q, Subquery
 
 from accounts.models import User
 from chat.models import Message, Thread
-from chat.signals import messages_removing
+from chat.signals import messages_deleting, messages_removing
 from posts.models import Post
 
 
@@ -24,4 +24,5 @@ def erase_user_messages(user: User) -> None:
     posts.update(reply_count=F("reply_count") - Subquery(reply_count))
     messages = Message.objects.filter(sender=user)
     messages_removing.send(Message, messages=messages)
+    messages_deleting.send(Message, messages=messages)
     messages.delete()

@@ -1,5 +1,4 @@
-from uuid import UUID
-
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from posts.choices import LIVE_STATUSES
@@ -18,11 +17,12 @@ def announce_publication(post: Post) -> None:
     post_changed.send(Post, post=post)
 
 
-def announce_business_posts(business_id: UUID) -> None:
+def announce_changes(posts: QuerySet[Post]) -> None:
     """Send `post_changed` once for each point and audience, which most of the posts share."""
-    now = timezone.now()
-    live_posts = Post.objects.filter(
-        business_id=business_id, status__in=LIVE_STATUSES, publish_at__lte=now, expires_at__gt=now
-    )
-    for post in live_posts.distinct("display_point", "circle_id"):
+    for post in filter_live_posts(posts).distinct("display_point", "circle_id"):
         post_changed.send(Post, post=post)
+
+
+def filter_live_posts(posts: QuerySet[Post]) -> QuerySet[Post]:
+    now = timezone.now()
+    return posts.filter(status__in=LIVE_STATUSES, publish_at__lte=now, expires_at__gt=now)

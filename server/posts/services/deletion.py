@@ -10,7 +10,7 @@ from posts.choices import PostKind, PostStatus
 from posts.constants import RATE_LIMIT_WINDOW
 from posts.models import EventInfo, Photo, Post
 from posts.selectors.access import get_post_from, get_visible_posts
-from posts.services.announcements import announce_change
+from posts.services.announcements import announce_change, announce_changes, filter_live_posts
 from posts.services.hearts import subtract_business_hearts
 from posts.services.locking import lock_posts, require_owner
 from posts.services.photos import erase_photos
@@ -63,11 +63,14 @@ def _erase_post(post: Post) -> None:
 
 
 def _delete_rows(posts: QuerySet[Post]) -> None:
-    for post in lock_posts(posts).order_by("id"):
-        _announce_removal(post)
+    list(lock_posts(posts).order_by("id").values("id"))
+    announce_changes(posts)
+    for event_post in filter_live_posts(posts).filter(kind=PostKind.EVENT):
+        event_cancelled.send(Post, post=event_post)
     subtract_business_hearts(posts, Sum("hearts_count"))
     erase_photos(Photo.objects.filter(post__in=posts))
-    posts.delete()
+    # Django loads the rows that it deletes, and parsing their points would take most of the time.
+    posts.only("id").delete()
 
 
 def _announce_removal(post: Post) -> None:
