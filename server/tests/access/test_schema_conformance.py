@@ -47,7 +47,9 @@ ROWS_WITH_INPUT = list({row.operation_id: row for row in reversed(ROWS) if has_i
 
 @pytest.fixture(scope="module")
 def api_schema():
-    return schemathesis.openapi.from_path(BASE_DIR / "openapi.yaml")
+    # Otherwise a quarter of the invalid requests lack the token, and stop at 401.
+    config = schemathesis.Config.from_dict({"generation": {"with-security-parameters": False}})
+    return schemathesis.openapi.from_path(BASE_DIR / "openapi.yaml", config=config)
 
 
 @pytest.fixture(scope="module")
