@@ -16,18 +16,18 @@ async function scrollToConversation(page) {
 test('town lost dog', async ({ openApp }) => {
   const page = await openTownPost(openApp, /^Lost pet: Beagle/);
   await expect(page.getByText('3 sightings')).toBeVisible();
-  await captureScreen(page, 'town-lost-dog', { small: true });
+  await captureScreen(page, 'town-lost-dog');
 
   await scrollToConversation(page);
-  await captureScreen(page, 'town-lost-dog-trail');
+  await captureScreen(page, 'town-lost-dog-trail', { small: true });
 });
 
 test('town event', async ({ openApp }) => {
   const page = await openTownPost(openApp, /^Live music: Jazz in the park/);
-  await captureScreen(page, 'town-event', { small: true });
+  await captureScreen(page, 'town-event');
 
   await scrollToConversation(page);
-  await captureScreen(page, 'town-event-replies');
+  await captureScreen(page, 'town-event-replies', { small: true });
 });
 
 test('town recommendation', async ({ openApp }) => {
