@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 
 import { buildMe } from '@test/builders/account';
 import { buildOwnBusiness, PRO_UNTIL } from '@test/builders/business';
+import { buildThread } from '@test/builders/chat';
 import { buildPage } from '@test/builders/page';
 import {
   buildAlertPost,
@@ -76,6 +77,27 @@ describe('a balloon', () => {
     expect(
       screen.getByRole('button', { name: 'Open photo 2 of 2, not seen yet' }),
     ).toBeOnTheScreen();
+  });
+
+  it('opens the Map tab at its display point', async () => {
+    const post = buildPost({ photos: [buildPhoto()], displayLat: 40.4, displayLng: -3.7 });
+    const { navigation } = await renderDetail(post);
+
+    await pressButton('See where this is');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'Tabs',
+      params: { screen: 'Map', params: { focusPoint: { lat: 40.4, lng: -3.7 } } },
+    });
+  });
+
+  it('opens a direct thread with its named author', async () => {
+    const { navigation } = await renderDetail(buildPost());
+    mockApi.onPost('/threads', { userId: 'user-lena' }).reply(201, buildThread());
+
+    await pressButton('Write to Lena privately');
+
+    await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Conversation'));
   });
 
   it('stays on screen under the Offline notice', async () => {
