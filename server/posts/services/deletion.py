@@ -70,7 +70,8 @@ def _delete_rows(posts: QuerySet[Post]) -> None:
     subtract_business_hearts(posts, Sum("hearts_count"))
     erase_photos(Photo.objects.filter(post__in=posts))
     # Django loads the rows that it deletes, and parsing their points would take most of the time.
-    posts.only("id").delete()
+    # A related manager's queryset reads its foreign key, with a query for each row if deferred.
+    posts.only("author", "circle").delete()
 
 
 def _announce_removal(post: Post) -> None:
