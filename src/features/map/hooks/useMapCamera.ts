@@ -19,7 +19,7 @@ const FULL_CIRCLE_SPAN_RADII = 2.15;
 const STREET_LEVEL_SPAN_METERS = 280;
 const MIN_ZOOM_IN_LEVELS = 1;
 
-interface MapCameraOptions {
+interface PostMapCameraOptions {
   center: GeoPoint;
   radiusKm: number;
   focusPoint: GeoPoint | undefined;
@@ -41,7 +41,7 @@ export function useMapCamera({
   radiusKm,
   focusPoint,
   viewWidth,
-}: MapCameraOptions): MapCameraControl {
+}: PostMapCameraOptions): MapCameraControl {
   const surfaceRef = useRef<MapSurfaceHandle>(null);
   const buildCamera = (point: GeoPoint, spanMeters: number): SurfaceCamera => ({
     center: point,
