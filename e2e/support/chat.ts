@@ -4,6 +4,8 @@ import { expect, type Page } from '@playwright/test';
 
 import { SERVER_URL, type TestUser } from './users';
 
+const LONG_PRESS_TIMEOUT_MS = 6_000;
+
 /** Sends messages as `sender` over a socket of its own, opened in `page`, which may be blank. */
 export async function sendMessages(
   page: Page,
@@ -58,9 +60,15 @@ const getBubbles = (page: Page) =>
   page.getByTestId('message-list').getByRole('button', { name: /: / });
 
 export async function openMessageMenu(page: Page, text: string) {
-  await getBubbles(page).filter({ hasText: text }).hover();
-  await page.mouse.down();
-  await expect(page.getByRole('button', { name: 'Copy text' })).toBeVisible();
+  const copyButton = page.getByRole('button', { name: 'Copy text' });
+  // A scroll or a layout change cancels a long press, so the press is repeated.
+  await expect(async () => {
+    if (await copyButton.isVisible()) return;
+    await page.mouse.up();
+    await getBubbles(page).filter({ hasText: text }).hover({ timeout: LONG_PRESS_TIMEOUT_MS });
+    await page.mouse.down();
+    await expect(copyButton).toBeVisible({ timeout: LONG_PRESS_TIMEOUT_MS });
+  }).toPass({ timeout: 10 * LONG_PRESS_TIMEOUT_MS });
   await page.mouse.up();
 }
 
