@@ -64,12 +64,10 @@ export async function openMessageMenu(page: Page, text: string) {
   // A scroll or a layout change cancels a long press, so the press is repeated.
   await expect(async () => {
     if (await copyButton.isVisible()) return;
-    await page.mouse.up();
     await getBubbles(page).filter({ hasText: text }).hover({ timeout: LONG_PRESS_TIMEOUT_MS });
     await page.mouse.down();
-    await expect(copyButton).toBeVisible({ timeout: LONG_PRESS_TIMEOUT_MS });
+    await copyButton.waitFor({ timeout: LONG_PRESS_TIMEOUT_MS }).finally(() => page.mouse.up());
   }).toPass({ timeout: 10 * LONG_PRESS_TIMEOUT_MS });
-  await page.mouse.up();
 }
 
 /** `texts` run from the oldest message to the newest, and none may still be sending. */
